@@ -1,0 +1,7 @@
+import { errorStatus, type ErrorCode, type ErrorReply } from '@lifting/protocol';
+import type { Context } from 'hono';
+
+export function errorResponse(c: Context, error: ErrorCode, message: string): Response {
+  if (error === 'unauthorized') c.header('WWW-Authenticate', 'Bearer');
+  return c.json({ error, message } satisfies ErrorReply, errorStatus[error]);
+}

@@ -1,0 +1,39 @@
+import type { Cursor, PulledBatch } from '@lifting/protocol';
+
+export interface Vault {
+  /** The hash of its proof. */
+  id: string;
+  head: Cursor;
+  /** The summed size of its batches. */
+  bytes: number;
+}
+
+export interface StoredBatch extends PulledBatch {
+  /** From 1, with no gaps. */
+  number: number;
+  cursor: string;
+  size: number;
+}
+
+export interface PageRange {
+  first: number;
+  last: number;
+  /** The page ends before the batch that would take it past this size, unless that batch is its first. */
+  bytes: number;
+}
+
+/** Each method is atomic, whatever other processes do meanwhile, and resolves once its writes are durable. */
+export interface Storage {
+  /** Random, and made with the database. */
+  serverId(): Promise<string>;
+  /** Does nothing if the vault exists or was erased. */
+  createVault(id: string): Promise<void>;
+  /** Keeps only the vault's newest `keep` tokens. */
+  addToken(vaultId: string, tokenHash: string, keep: number): Promise<'added' | 'unknown' | 'erased'>;
+  vaultOfToken(tokenHash: string): Promise<Vault | undefined>;
+  readPage(vaultId: string, range: PageRange): Promise<StoredBatch[]>;
+  /** False, with nothing written, if the vault has been erased or its head has moved since it was read. */
+  append(vault: Vault, batch: StoredBatch): Promise<boolean>;
+  /** Deletes batches and tokens, and remembers only that the vault was erased. False as for `append`. */
+  erase(vault: Vault): Promise<boolean>;
+}
