@@ -1,0 +1,69 @@
+/** Turns what a lifter typed into numbers, or into the message to show beside the field. */
+import { formatDerived } from './format';
+
+export type Parsed<T> = { ok: true; value: T } | { ok: false; error: string };
+
+export type FieldErrors<Field extends string> = Partial<Record<Field, string>>;
+
+export type ParsedForm<T, Field extends string> =
+  { ok: true; value: T } | { ok: false; errors: FieldErrors<Field> };
+
+export interface NumberRule {
+  /** As it starts a sentence: "Load". */
+  label: string;
+  /** Without one, any value above 0 passes. */
+  min?: number;
+  max: number;
+  unit?: string;
+  isWhole?: boolean;
+}
+
+export function numberError(value: number | undefined, rule: NumberRule): string | undefined {
+  const { label, min, max, unit, isWhole } = rule;
+  if (value === undefined) return `Enter the ${label.toLowerCase()}`;
+  if (isWhole && !Number.isInteger(value)) return `${label} must be a whole number`;
+  if ((min === undefined ? value > 0 : value >= min) && value <= max) return undefined;
+  const suffix = unit === undefined || unit === '%' ? (unit ?? '') : ` ${unit}`;
+  const range = min === undefined ? 'above 0 and at most' : `from ${min} to`;
+  return `${label} must be ${range} ${formatDerived(max)}${suffix}`;
+}
+
+/** Takes a decimal comma or point, and nothing else: no sign, exponent or thousands separator. */
+export function readNumber(typed: string, rule: NumberRule): Parsed<number> {
+  const text = typed.trim();
+  if (text !== '' && !/^(\d+[.,]?\d*|[.,]\d+)$/.test(text)) {
+    return { ok: false, error: `${rule.label} must be a number, such as ${rule.isWhole ? '5' : '62.5'}` };
+  }
+  const ungrouped = text.replace(/[.,]/, '');
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text) && Number(ungrouped) <= rule.max) {
+    return { ok: false, error: `${text} can be read two ways. Type ${ungrouped}, or fewer decimals` };
+  }
+  const value = text === '' ? undefined : Number(text.replace(',', '.'));
+  const error = numberError(value, rule);
+  return error === undefined ? { ok: true, value: value ?? 0 } : { ok: false, error };
+}
+
+/** Joins the parsed fields of a form: every value, or every error. */
+export function readForm<T extends object>(fields: {
+  [Field in keyof T]: Parsed<T[Field]>;
+}): ParsedForm<T, keyof T & string> {
+  const values: Record<string, unknown> = {};
+  const errors: FieldErrors<string> = {};
+  for (const [name, field] of Object.entries<Parsed<unknown>>(fields)) {
+    if (field.ok) values[name] = field.value;
+    else errors[name] = field.error;
+  }
+  return Object.keys(errors).length > 0 ? { ok: false, errors } : { ok: true, value: values as T };
+}
+
+/** A value that needs no parsing, refused if a rule found fault with it. */
+export function checked<T>(value: T, error?: string): Parsed<T> {
+  return error === undefined ? { ok: true, value } : { ok: false, error };
+}
+
+/** Counts an emoji as one character, as a person would. */
+export function lengthError(text: string, label: string, max: number): string | undefined {
+  return text.length > max && [...text].length > max
+    ? `${label} can have at most ${max} characters`
+    : undefined;
+}

@@ -1,0 +1,163 @@
+/** The log arranged by movement. What it returns never changes, and stays the same object until its content does. */
+import {
+  byDateThenEntry,
+  byEntry,
+  type Entity,
+  type Goal,
+  type Movement,
+  type Result,
+} from '@/domain/entities';
+import type { Plan } from '@/domain/plan';
+import { findBests, type Bests } from '@/domain/records';
+import { ruleOf, type ScoringRule } from '@/domain/scoring';
+import { groupMovements, isKnownMovement, type MovementGroup } from './movement-groups';
+import { OrderedList } from './ordered-list';
+
+export interface MovementLog extends MovementGroup {
+  rule: ScoringRule;
+  /** Oldest first, as are goals and plans. */
+  results: readonly Result[];
+  goals: readonly Goal[];
+  plans: readonly Plan[];
+  bests: Bests;
+}
+
+interface Lists {
+  result: OrderedList<Result>;
+  goal: OrderedList<Goal>;
+  plan: OrderedList<Plan>;
+}
+
+interface CachedLog {
+  log: MovementLog;
+  isCurrent: boolean;
+  /** The array that the results were copied from, and how long it then was. */
+  source: readonly Result[];
+  sourceLength: number;
+}
+
+function inOrder<T extends Entity>(lists: OrderedList<T>[], compare: (a: T, b: T) => number): readonly T[] {
+  const [only] = lists;
+  return only && lists.length === 1 ? only.read() : lists.flatMap((list) => list.read()).sort(compare);
+}
+
+export class MovementIndex {
+  private readonly movements = new Map<string, Movement>();
+  private readonly listsByMovementId = new Map<string, Lists>();
+  private readonly logs = new WeakMap<MovementGroup, CachedLog>();
+  private groupByMemberId = new Map<string, MovementGroup>();
+  private sortedGroups: MovementGroup[] | undefined;
+
+  constructor(private readonly entities: ReadonlyMap<string, Entity>) {}
+
+  replace(previous: Entity | undefined, entity: Entity): void {
+    if (previous?.kind === 'movement') this.movements.delete(previous.id);
+    else if (previous) this.listFor(previous)?.markStale();
+
+    if (entity.kind === 'movement') {
+      if (isKnownMovement(entity)) this.movements.set(entity.id, entity);
+      this.sortedGroups = undefined;
+    } else if (!entity.deleted) {
+      this.listFor(entity)?.add(entity);
+    }
+  }
+
+  /** Every movement that shows, by name. A deleted one shows again while it has results that were logged elsewhere. */
+  groups(): readonly MovementGroup[] {
+    if (!this.sortedGroups) {
+      const shown = [...this.movements.values()].filter(
+        ({ id, deleted }) => !deleted || this.lists(id).result.last(),
+      );
+      this.sortedGroups = groupMovements(shown, this.groupByMemberId);
+      this.groupByMemberId = new Map(
+        this.sortedGroups.flatMap((group) => group.members.map(({ id }) => [id, group] as const)),
+      );
+    }
+    return this.sortedGroups;
+  }
+
+  /** The groups that have results, the last logged first. */
+  byLastResult(): { group: MovementGroup; last: Result }[] {
+    return this.groups()
+      .flatMap((group) => {
+        const lasts = group.members.flatMap(({ id }) => this.lists(id).result.last() ?? []);
+        const last = lasts.sort(byDateThenEntry).at(-1);
+        return last ? [{ group, last }] : [];
+      })
+      .sort((a, b) => byDateThenEntry(b.last, a.last));
+  }
+
+  /** The logs of the movements that have a goal, or a plan, by name. */
+  logsWith(kind: 'goal' | 'plan'): MovementLog[] {
+    return this.groups()
+      .filter(({ members }) => members.some(({ id }) => this.lists(id)[kind].last()))
+      .map((group) => this.logOf(group));
+  }
+
+  /** Takes the id of any member of a group. */
+  log(movementId: string): MovementLog | undefined {
+    this.groups();
+    const group = this.groupByMemberId.get(movementId);
+    return group && this.logOf(group);
+  }
+
+  private logOf(group: MovementGroup): MovementLog {
+    const cached = this.logs.get(group);
+    if (cached?.isCurrent) return cached.log;
+
+    const lists = group.members.map(({ id }) => this.lists(id));
+    const rule = ruleOf(group.movement);
+    const source = inOrder(
+      lists.map(({ result }) => result),
+      byDateThenEntry,
+    );
+    // The usual save adds the newest result: only that one is checked and weighed against the bests so far.
+    const earlier = cached?.source === source ? cached : undefined;
+    const added = source
+      .slice(earlier?.sourceLength)
+      .filter((result) => typeof result.date === 'string' && typeof result[rule.requiredField] === 'number');
+    const log = {
+      ...group,
+      rule,
+      results: earlier ? earlier.log.results.concat(added) : added,
+      goals: [
+        ...inOrder(
+          lists.map(({ goal }) => goal),
+          byEntry,
+        ),
+      ],
+      plans: [
+        ...inOrder(
+          lists.map(({ plan }) => plan),
+          byEntry,
+        ),
+      ],
+      bests: findBests(group.movement, added, earlier?.log.bests),
+    };
+    this.logs.set(group, { log, isCurrent: true, source, sourceLength: source.length });
+    return log;
+  }
+
+  /** The list that the entity belongs in, about to change. A kind from a newer version has none. */
+  private listFor(entity: Result | Goal | Plan): OrderedList<Result | Goal | Plan> | undefined {
+    const group = this.groupByMemberId.get(entity.movementId);
+    const cached = group && this.logs.get(group);
+    if (cached) cached.isCurrent = false;
+    if (this.movements.get(entity.movementId)?.deleted) this.sortedGroups = undefined;
+    const list: unknown = this.lists(entity.movementId)[entity.kind];
+    return list instanceof OrderedList ? (list as OrderedList<Result | Goal | Plan>) : undefined;
+  }
+
+  private lists(movementId: string): Lists {
+    let lists = this.listsByMovementId.get(movementId);
+    if (!lists) {
+      lists = {
+        result: new OrderedList(byDateThenEntry, this.entities),
+        goal: new OrderedList<Goal>(byEntry, this.entities),
+        plan: new OrderedList<Plan>(byEntry, this.entities),
+      };
+      this.listsByMovementId.set(movementId, lists);
+    }
+    return lists;
+  }
+}
