@@ -1,0 +1,28 @@
+import { Kysely } from 'kysely';
+import { migrate } from './migrations';
+import { postgresDialect } from './postgres';
+import { sqliteDialect } from './sqlite';
+import type { Tables } from './tables';
+
+export type DatabaseAddress = { kind: 'sqlite'; file: string } | { kind: 'postgres'; url: string };
+
+/** Connects, and brings the tables up to date. */
+export async function openDatabase(address: DatabaseAddress): Promise<Kysely<Tables>> {
+  const dialect = address.kind === 'sqlite' ? sqliteDialect(address.file) : postgresDialect(address.url);
+  const db = new Kysely<Tables>({ dialect });
+  try {
+    await migrate(db);
+    return db;
+  } catch (cause) {
+    await db.destroy().catch(() => {});
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new Error(`Cannot open ${describeDatabase(address)}: ${message || code}`, { cause });
+  }
+}
+
+/** For logs: it leaves out the user and password. */
+export function describeDatabase(address: DatabaseAddress): string {
+  if (address.kind === 'sqlite') return `the SQLite file ${address.file}`;
+  const { host, pathname } = new URL(address.url);
+  return `the PostgreSQL database ${host}${pathname}`;
+}

@@ -1,0 +1,79 @@
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+  type SqliteDatabase,
+  type SqliteStatement,
+} from 'kysely';
+import Database from 'libsql';
+
+const lockTimeoutMs = 5000;
+const lockRetryMs = 20;
+
+/** Takes the write lock at once: a transaction that reads first fails, without waiting, if another one writes. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** Makes Kysely migrate inside a transaction, which also keeps out other processes that start with this one. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+/** Of two processes that switch a new file at once, SQLite fails one without waiting for the lock. */
+async function switchToWriteAheadLog(database: Database.Database): Promise<void> {
+  for (let waited = 0; ; waited += lockRetryMs) {
+    try {
+      database.exec('pragma journal_mode = wal');
+      return;
+    } catch (error) {
+      const busy = error instanceof Database.SqliteError && error.code === 'SQLITE_BUSY';
+      if (!busy || waited >= lockTimeoutMs) throw error;
+      await sleep(lockRetryMs);
+    }
+  }
+}
+
+async function openFile(file: string): Promise<SqliteDatabase> {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  const database = new Database(file, { timeout: lockTimeoutMs });
+  await switchToWriteAheadLog(database);
+  // A commit waits for the disk (fullfsync is how on macOS), and an erased batch is overwritten.
+  database.exec('pragma synchronous = full; pragma fullfsync = on; pragma secure_delete = on');
+
+  // Kysely prepares each query anew, and the server has only a dozen.
+  const statements = new Map<string, SqliteStatement>();
+  return {
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    prepare(sql) {
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      statements.set(sql, statement);
+      return statement;
+    },
+    close() {
+      // libsql keeps the file open while any statement lives, so closing alone would leave commits in the log.
+      database.exec('pragma wal_checkpoint(truncate)');
+      database.close();
+    },
+  };
+}
+
+export function sqliteDialect(file: string): Dialect {
+  const config = { database: () => openFile(file) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateDriver(config),
+    createAdapter: () => new TransactionalAdapter(),
+  });
+}

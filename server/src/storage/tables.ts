@@ -1,0 +1,28 @@
+import type { ColumnType } from 'kysely';
+
+/** PostgreSQL's driver reads a bigint as text. */
+type BigIntColumn = ColumnType<number | string, number, number>;
+
+export interface Tables {
+  server: { id: string };
+  vaults: {
+    id: string;
+    head: string | null;
+    bytes: BigIntColumn;
+    tokens_issued: number;
+    /** SQLite has no booleans. */
+    erased: 0 | 1;
+  };
+  tokens: { hash: string; vault_id: string; number: number };
+  batches: {
+    vault_id: string;
+    number: number;
+    /** The summed size of the batches before it, so that a page is cut without reading their data. */
+    bytes_before: BigIntColumn;
+    size: number;
+    previous: string | null;
+    cursor: string;
+    format: number;
+    data: string;
+  };
+}
