@@ -1,6 +1,6 @@
 import { health, type HealthReply } from '@lifting/protocol';
 import { Hono } from 'hono';
-import { cors } from 'hono/cors';
+import { anyOrigin } from './api/any-origin';
 import { errorResponse } from './api/error-response';
 import { syncRoutes, type RouteOptions } from './api/sync-routes';
 import { Refusal } from './refusal';
@@ -13,14 +13,6 @@ interface AppOptions extends RouteOptions {
   /** Told of failures that are the server's own, never of refusals. */
   onFailure: (error: Error, path: string) => void;
 }
-
-/** Any page may call the API: a caller is known by its token alone, and there are no cookies to ride on. */
-const anyOrigin = cors({
-  allowMethods: ['GET', 'POST'],
-  allowHeaders: ['Authorization', 'Content-Type'],
-  exposeHeaders: ['Retry-After'],
-  maxAge: 86_400,
-});
 
 /** The sync API. It holds no socket: serve it, or call its `fetch`. */
 export function createApp(options: AppOptions): Hono {

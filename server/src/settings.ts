@@ -37,8 +37,8 @@ function parseDatabaseAddress(text: string): DatabaseAddress | undefined {
     return URL.canParse(text) ? { kind: 'postgres', url: text } : undefined;
   if (text.startsWith('file:///')) return { kind: 'sqlite', file: fileURLToPath(text) };
   const path = text.replace(/^(file|sqlite):(?!\/\/)/, '');
-  // Another scheme, or a database in memory, must not quietly become a file with an odd name.
-  return /^(\w[\w+]+:|:|$)/.test(path) ? undefined : { kind: 'sqlite', file: resolve(path) };
+  // Another scheme, connection options or a database in memory must not quietly become a file with an odd name.
+  return /^(\w[\w+]+:|:|$)|=/.test(path) ? undefined : { kind: 'sqlite', file: resolve(path) };
 }
 
 const databaseAddress = z.pipe(

@@ -13,7 +13,7 @@ const batchOverheadBytes = 150;
 const batchesPerPage = 500;
 
 /** Proofs and tokens are 256 random bits, so a plain hash is as hard to reverse as a slow one. */
-const hashSecret = (secret: string): string => createHash('sha256').update(secret).digest('base64url');
+export const hashSecret = (secret: string): string => createHash('sha256').update(secret).digest('base64url');
 
 const notTheHead = (): Refusal => new Refusal('conflict', 'The vault has changed. Pull, then try again.');
 

@@ -15,7 +15,8 @@ export function clientAddress(
   const client = isIP(forwarded) ? forwarded : peer;
   if (!ipaddr.isValid(client)) return client;
 
-  // One IPv6 subscriber holds a whole /64.
   const address = ipaddr.process(client);
-  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+  if (address instanceof ipaddr.IPv4) return address.toString();
+  // One IPv6 subscriber holds a whole /64.
+  return address.toNormalizedString().split(':', 4).join(':');
 }

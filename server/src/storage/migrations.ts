@@ -53,5 +53,7 @@ const migrations: Record<string, Migration> = {
 export async function migrate(db: Kysely<Tables>): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error as Error;
+  if (!error) return;
+  const unknownMigration = /previously executed migration .* is missing/.test((error as Error).message);
+  throw unknownMigration ? new Error('it was written by a later version of this server') : (error as Error);
 }

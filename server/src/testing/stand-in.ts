@@ -6,7 +6,7 @@ import type { RandomBytes } from '../vaults';
 import { MemoryStorage, type Snapshot } from './memory-storage';
 
 /** `timeout` never answers, and rejects when the caller aborts; `fail` answers 500; `refuse` answers 401. */
-export type Fault = 'timeout' | 'fail' | 'refuse';
+type Fault = 'timeout' | 'fail' | 'refuse';
 
 export interface StandInOptions {
   /** The rates per address are off unless given here. */
