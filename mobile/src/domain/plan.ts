@@ -1,11 +1,63 @@
 /** A percentage plan for one lift. */
-import type { Stamped } from './stamped';
-import type { LoadUnit } from './units';
+import { formatEntered } from './format';
+import { maxSources, type MaxSource } from './one-rep-max';
+import type { Content, Stamped } from './stamped';
+import { loadUnits, type LoadUnit } from './units';
+
+export interface PlanRow {
+  sets: number;
+  reps: number;
+  percent: number;
+  /** As many reps as possible, and at least `reps`. */
+  isAmrap?: boolean;
+  isWarmUp?: boolean;
+}
 
 export interface Plan extends Stamped<'plan'> {
   movementId: string;
-  oneRmSource: 'record' | 'estimate' | 'manual';
+  name?: string;
+  oneRmSource: MaxSource;
+  /** As it was when the plan was made: in `unit`, and not rounded. */
   oneRm: number;
   unit: LoadUnit;
-  rows: { sets: number; reps: number; percent: number }[];
+  /** The share of the max that the rows are percentages of. Without it, the whole. */
+  trainingMaxPercent?: number;
+  rows: PlanRow[];
+}
+
+export type PlanValues = Omit<Content<Plan>, 'movementId'>;
+
+/** A plan from a newer version of the app is kept and synced, but shown only if these parts are understood. */
+export function isKnownPlan({ name, oneRmSource, oneRm, unit, rows }: Plan): boolean {
+  return (
+    (name === undefined || typeof name === 'string') &&
+    maxSources.includes(oneRmSource) &&
+    loadUnits.includes(unit) &&
+    Number.isFinite(oneRm) &&
+    Array.isArray(rows) &&
+    rows.every((row) => [row?.sets, row?.reps, row?.percent].every(Number.isFinite))
+  );
+}
+
+export function trainingMax(oneRm: number, percent = 100): number {
+  return (oneRm * percent) / 100;
+}
+
+/** `5`, or `5+`. */
+export function formatReps({ reps, isAmrap }: Pick<PlanRow, 'reps' | 'isAmrap'>): string {
+  return `${reps}${isAmrap ? '+' : ''}`;
+}
+
+/** `5 × 5 @ 80%`. */
+export function formatRow(row: PlanRow): string {
+  return `${row.sets} × ${formatReps(row)} @ ${formatEntered(row.percent)}%`;
+}
+
+/** The work sets on one line. */
+export function summarizeRows(rows: readonly PlanRow[]): string {
+  const work = rows.filter(({ isWarmUp }) => !isWarmUp);
+  const shown = work.length > 0 ? work : rows;
+  if (shown.length === 1 || shown.some(({ sets }) => sets > 1)) return shown.map(formatRow).join(', ');
+  const percents = shown.map(({ percent }) => formatEntered(percent));
+  return `${shown.map(formatReps).join('/')} @ ${percents.join('/')}%`;
 }

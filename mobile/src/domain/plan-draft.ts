@@ -1,0 +1,91 @@
+/** The Plan Session form: what it opens with, and how it is edited. */
+import { formatEntered } from './format';
+import { newMaxDraft, storedMaxDraft, type MaxDraft } from './one-rep-max';
+import type { PlanRow, PlanValues } from './plan';
+import { planTemplates, type PlanTemplate } from './plan-templates';
+import type { Bests } from './records';
+import type { LoadUnit } from './units';
+
+export type RowField = 'sets' | 'reps' | 'percent';
+
+/** It carries along any field of the stored row that this version does not know. */
+export interface RowDraft extends Omit<PlanRow, RowField>, Record<RowField, string> {
+  /** Stays with the row when it moves. */
+  draftKey: number;
+}
+
+export interface PlanDraft {
+  name: string;
+  max: MaxDraft;
+  trainingMaxPercent: string;
+  rows: readonly RowDraft[];
+}
+
+const FIRST_ROW = { sets: '5', reps: '5', percent: '80' };
+
+const unusedKey = (rows: readonly RowDraft[]): number => Math.max(0, ...rows.map((row) => row.draftKey)) + 1;
+
+function rowDrafts(rows: readonly PlanRow[], firstKey = 1): RowDraft[] {
+  return rows.map((row, index) => ({
+    ...row,
+    draftKey: firstKey + index,
+    sets: String(row.sets),
+    reps: String(row.reps),
+    percent: formatEntered(row.percent),
+  }));
+}
+
+export function newPlanDraft(bests: Bests, unit: LoadUnit): PlanDraft {
+  return { name: '', max: newMaxDraft(bests, unit), trainingMaxPercent: '100', rows: [] };
+}
+
+export function draftOfPlan(plan: PlanValues): PlanDraft {
+  return {
+    name: plan.name ?? '',
+    max: storedMaxDraft(plan.oneRmSource, { value: plan.oneRm, unit: plan.unit }),
+    trainingMaxPercent: formatEntered(plan.trainingMaxPercent ?? 100),
+    rows: rowDrafts(plan.rows),
+  };
+}
+
+/** Replaces the rows and the training max. A name that the lifter chose stays. */
+export function withTemplate(draft: PlanDraft, template: PlanTemplate): PlanDraft {
+  const isNamed = draft.name !== '' && !planTemplates.some(({ name }) => name === draft.name);
+  return {
+    ...draft,
+    name: isNamed ? draft.name : template.name,
+    trainingMaxPercent: String(template.trainingMaxPercent ?? 100),
+    rows: rowDrafts(template.rows, unusedKey(draft.rows)),
+  };
+}
+
+/** A new last row, starting from the one above it. */
+export function addRow(rows: readonly RowDraft[]): RowDraft[] {
+  const { sets, reps, percent } = rows.at(-1) ?? FIRST_ROW;
+  return [...rows, { draftKey: unusedKey(rows), sets, reps, percent }];
+}
+
+export function editRow(rows: readonly RowDraft[], row: RowDraft, changes: Partial<RowDraft>): RowDraft[] {
+  return rows.map((other) => (other.draftKey === row.draftKey ? { ...other, ...changes } : other));
+}
+
+export function duplicateRow(rows: readonly RowDraft[], row: RowDraft): RowDraft[] {
+  return rows.flatMap((other) =>
+    other.draftKey === row.draftKey ? [other, { ...other, draftKey: unusedKey(rows) }] : other,
+  );
+}
+
+export function removeRow(rows: readonly RowDraft[], row: RowDraft): RowDraft[] {
+  return rows.filter(({ draftKey }) => draftKey !== row.draftKey);
+}
+
+/** Also puts back a row that was removed. */
+export function placeRow(rows: readonly RowDraft[], row: RowDraft, index: number): RowDraft[] {
+  const others = removeRow(rows, row);
+  return [...others.slice(0, index), row, ...others.slice(index)];
+}
+
+/** Puts the warm-up first, in place of any that was there. */
+export function withWarmUp(rows: readonly RowDraft[], warmUp: readonly PlanRow[]): RowDraft[] {
+  return [...rowDrafts(warmUp, unusedKey(rows)), ...rows.filter(({ isWarmUp }) => !isWarmUp)];
+}

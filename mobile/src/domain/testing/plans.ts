@@ -1,0 +1,13 @@
+import { defaultEquipment, liftSetup } from '../equipment';
+import type { PlanRow, PlanValues } from '../plan';
+import { draftOfPlan } from '../plan-draft';
+import { reviewPlan } from '../plan-review';
+
+export const gym = liftSetup({}, defaultEquipment.kg);
+
+/** On a typed max of 140 kg, unless the values say otherwise. */
+export const planDraft = (rows: PlanRow[], values: Partial<PlanValues> = {}) =>
+  draftOfPlan({ oneRmSource: 'manual', oneRm: 140, unit: 'kg', rows, ...values });
+
+export const readyPlan = (rows: PlanRow[], values: Partial<PlanValues> = {}, setup = gym) =>
+  reviewPlan(planDraft(rows, values), setup).ready!;

@@ -1,0 +1,17 @@
+/** What a cached entitlement is worth at a given moment. */
+import type { Entitlement } from './billing';
+
+/** `grace`: expired, but the store cannot say whether it was renewed. `checking`: expired, and it is being asked. */
+export type Access = 'none' | 'active' | 'grace' | 'checking' | 'lapsed';
+
+export const GRACE_PERIOD = 3 * 24 * 3600 * 1000;
+
+export function accessAt(now: number, cached: Entitlement | undefined, isStoreUnreachable: boolean): Access {
+  if (!cached?.active) return cached?.product ? 'lapsed' : 'none';
+  const { expiresAt = Infinity, checkedAt } = cached;
+  if (now < expiresAt) return 'active';
+  if (isStoreUnreachable) return now < expiresAt + GRACE_PERIOD ? 'grace' : 'lapsed';
+  return checkedAt < expiresAt ? 'checking' : 'lapsed';
+}
+
+export const isUnlocked = (access: Access): boolean => access === 'active' || access === 'grace';

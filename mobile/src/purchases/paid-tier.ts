@@ -1,0 +1,105 @@
+/** Whether the paid tier is on. It asks the store, caches the answer, and asks again when that runs out. */
+import { defineSlot } from '@/store/slot';
+import type { Store } from '@/store/store';
+import { accessAt, GRACE_PERIOD, type Access } from './access';
+import type { Billing, Entitlement, Offer, Product, PurchaseResult } from './billing';
+
+export const entitlementSlot = defineSlot<Entitlement>('entitlement');
+
+export const UNREACHABLE_MESSAGE = 'The store cannot be reached. Check your connection and try again.';
+
+const ANSWER_TIMEOUT = 10_000;
+/** Also keeps a year's wait within what a timer can hold. */
+const LONGEST_WAIT = 24 * 3600 * 1000;
+
+export class PaidTier {
+  private isStoreUnreachable = false;
+  /** Counts purchases and restores, so that a check begun before one cannot undo it. */
+  private receipts = 0;
+  private cancelNextCheck: (() => void) | undefined;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(
+    private readonly store: Store,
+    private readonly billing: Billing,
+  ) {}
+
+  get terms(): string {
+    return this.billing.terms;
+  }
+
+  get entitlement(): Entitlement | undefined {
+    return this.store.read(entitlementSlot);
+  }
+
+  readonly getAccess = (): Access =>
+    accessAt(this.store.clock.now(), this.entitlement, this.isStoreUnreachable);
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Undefined when the store cannot be reached. */
+  getOffers(): Promise<Offer[] | undefined> {
+    return this.answerTo(this.billing.getOffers());
+  }
+
+  /** For each launch, and each return to the foreground. */
+  async check(): Promise<void> {
+    const receipts = this.receipts;
+    const answer = await this.answerTo(this.billing.getEntitlement());
+    if (receipts === this.receipts) this.settle(answer);
+  }
+
+  /** It has no timeout: the buyer may take their time over the store's own sheet. */
+  async purchase(product: Product): Promise<PurchaseResult> {
+    const result = await this.billing
+      .purchase(product)
+      .catch((): PurchaseResult => ({ outcome: 'failed', reason: UNREACHABLE_MESSAGE }));
+    if (result.outcome === 'purchased') this.accept(result.entitlement);
+    return result;
+  }
+
+  /** Resolves to why nothing was restored, if so. */
+  async restore(): Promise<string | undefined> {
+    const answer = await this.billing.restore().catch(() => undefined);
+    if (!answer) return UNREACHABLE_MESSAGE;
+    this.accept(answer);
+    if (answer.active) return undefined;
+    return answer.product
+      ? 'Your subscription has ended, so there is nothing to restore.'
+      : 'No purchase was found.';
+  }
+
+  private answerTo<T>(call: Promise<T>): Promise<T | undefined> {
+    return new Promise((resolve) => {
+      const cancel = this.store.clock.after(ANSWER_TIMEOUT, () => resolve(undefined));
+      void call.then(resolve, () => resolve(undefined)).finally(cancel);
+    });
+  }
+
+  private accept(entitlement: Entitlement): void {
+    this.receipts += 1;
+    this.settle(entitlement);
+  }
+
+  private settle(answer: Entitlement | undefined): void {
+    this.isStoreUnreachable = !answer;
+    // Someone who never bought anything has nothing to cache.
+    if (answer && (answer.product ?? this.entitlement)) {
+      void this.store.commit({ slots: [entitlementSlot.set(answer)] });
+    }
+    this.scheduleNextCheck();
+    for (const listener of this.listeners) listener();
+  }
+
+  private scheduleNextCheck(): void {
+    this.cancelNextCheck?.();
+    const { active, expiresAt } = this.entitlement ?? {};
+    if (!active || expiresAt === undefined) return;
+    const now = this.store.clock.now();
+    const due = [expiresAt, expiresAt + GRACE_PERIOD].find((time) => time > now) ?? Infinity;
+    this.cancelNextCheck = this.store.clock.after(Math.min(due - now, LONGEST_WAIT), () => void this.check());
+  }
+}
