@@ -68,3 +68,15 @@ test('once the server has stopped, its one file holds everything', async () => {
   copyFileSync(path('stopped.db'), path('copy.db'));
   expect((await new ApiClient((await serveFile('copy.db')).url).pull(token, null)).cursor).toBe(cursor);
 });
+
+test('writes work again once another program lets go of the file', async () => {
+  const api = new ApiClient((await serveFile('locked.db')).url);
+  const token = await api.create();
+  const other = new Database(path('locked.db'));
+
+  other.exec('begin immediate');
+  expect(await outcome(api.create())).toBe('server_error');
+  expect(await outcome(api.pull(token, null))).toBe('ok');
+  other.exec('rollback');
+  expect(await outcome(api.push(token, null))).toBe('ok');
+});

@@ -3,8 +3,8 @@ import type { PageRange, Storage, StoredBatch, Vault } from './storage';
 import type { Tables } from './tables';
 
 /**
- * Every transaction begins by updating its vault's row. The lock on that row puts a vault's writes in one
- * order, across all processes.
+ * Every write is a transaction that begins with its vault's row. The lock on that row puts a vault's writes
+ * in one order, across all processes.
  */
 export class SqlStorage implements Storage {
   constructor(private readonly db: Kysely<Tables>) {}
@@ -15,11 +15,13 @@ export class SqlStorage implements Storage {
   }
 
   async createVault(id: string): Promise<void> {
-    await this.db
-      .insertInto('vaults')
-      .values({ id, head: null, bytes: 0, tokens_issued: 0, erased: 0 })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .execute();
+    await this.db.transaction().execute((trx) =>
+      trx
+        .insertInto('vaults')
+        .values({ id, head: null, bytes: 0, tokens_issued: 0, erased: 0 })
+        .onConflict((conflict) => conflict.column('id').doNothing())
+        .execute(),
+    );
   }
 
   addToken(vaultId: string, tokenHash: string, keep: number): Promise<'added' | 'unknown' | 'erased'> {

@@ -2,11 +2,8 @@ import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
-  CompiledQuery,
   SqliteAdapter,
   SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
   type Dialect,
   type SqliteDatabase,
   type SqliteStatement,
@@ -15,13 +12,6 @@ import Database from 'libsql';
 
 const lockTimeoutMs = 5000;
 const lockRetryMs = 20;
-
-/** Takes the write lock at once: a transaction that reads first fails, without waiting, if another one writes. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
 
 /** Makes Kysely migrate inside a transaction, which also keeps out other processes that start with this one. */
 class TransactionalAdapter extends SqliteAdapter {
@@ -44,6 +34,23 @@ async function switchToWriteAheadLog(database: Database.Database): Promise<void>
   }
 }
 
+/**
+ * Takes the write lock at once: a transaction that reads first fails, without waiting, if another one writes.
+ * It goes through `exec` because libsql leaves a prepared statement running when it times out on a lock, and
+ * then no commit succeeds. So every write has to be in a transaction.
+ */
+function beginStatement(database: Database.Database): SqliteStatement {
+  return {
+    reader: false,
+    all: () => [],
+    *iterate() {},
+    run() {
+      database.exec('begin immediate');
+      return { changes: 0, lastInsertRowid: 0 };
+    },
+  };
+}
+
 async function openFile(file: string): Promise<SqliteDatabase> {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const database = new Database(file, { timeout: lockTimeoutMs });
@@ -52,7 +59,7 @@ async function openFile(file: string): Promise<SqliteDatabase> {
   database.exec('pragma synchronous = full; pragma fullfsync = on; pragma secure_delete = on');
 
   // Kysely prepares each query anew, and the server has only a dozen.
-  const statements = new Map<string, SqliteStatement>();
+  const statements = new Map([['begin', beginStatement(database)]]);
   return {
     get inTransaction() {
       return database.inTransaction;
@@ -71,9 +78,6 @@ async function openFile(file: string): Promise<SqliteDatabase> {
 }
 
 export function sqliteDialect(file: string): Dialect {
-  const config = { database: () => openFile(file) };
-  return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateDriver(config),
-    createAdapter: () => new TransactionalAdapter(),
-  });
+  const dialect = new SqliteDialect({ database: () => openFile(file) });
+  return Object.assign(dialect, { createAdapter: () => new TransactionalAdapter() });
 }
