@@ -85,13 +85,3 @@ export function liftSetup(
   if (hasNoBar) return { unit, step };
   return { unit, step, barbell: { unit, bar: ownBar?.[unit] ?? bar, collars, plates } };
 }
-
-/** Adds the size if it is new. Sizes stay heaviest first. */
-export function withPairs(equipment: Equipment, weight: number, pairs: number): Equipment {
-  const { plates } = withoutSize(equipment, weight);
-  return { ...equipment, plates: [...plates, { weight, pairs }].sort((a, b) => b.weight - a.weight) };
-}
-
-export function withoutSize(equipment: Equipment, weight: number): Equipment {
-  return { ...equipment, plates: equipment.plates.filter((plate) => plate.weight !== weight) };
-}

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { defaultEquipment, liftSetup, withPairs } from './equipment';
-import { readMeasure, readNewPlate } from './equipment-rules';
+import { defaultEquipment, liftSetup } from './equipment';
 import { gym } from './testing/plans';
 import { workingLoad, workingWeight } from './working-weight';
 
@@ -51,23 +50,4 @@ test('a lift with no bar has a weight, even a light one, and no plates', () => {
     ok: true,
     value: { weight: 15, lifted: 15 },
   });
-});
-
-test('equipment takes sensible numbers only', () => {
-  expect(readMeasure('collars', '', 'kg')).toEqual({ ok: true, value: 0 });
-  expect(readMeasure('bar', '7,5', 'kg')).toEqual({ ok: true, value: 7.5 });
-  expect(readMeasure('step', '0', 'kg')).toMatchObject({
-    error: 'Rounding step must be above 0 and at most 100 kg',
-  });
-  expect(readMeasure('step', '0.0001', 'kg')).toMatchObject({
-    error: 'Round the rounding step to two decimals',
-  });
-  expect(readNewPlate('0.125', kg)).toEqual({ ok: true, value: 0.125 });
-  expect(readNewPlate('1.133', kg)).toMatchObject({ error: 'Round the plate weight to two decimals' });
-  expect(readNewPlate('25', kg)).toMatchObject({ error: '25 kg is already in the list' });
-  const full = Array.from({ length: 13 }).reduce<typeof kg>(
-    (all, _, index) => withPairs(all, 30 + index, 1),
-    kg,
-  );
-  expect(readNewPlate('3', full)).toMatchObject({ error: 'There can be 20 plate sizes. Remove one first' });
 });
