@@ -11,6 +11,8 @@ export interface Change {
   slots?: readonly SlotWrite[];
   /** Versions known to be on the server, whether pulled or just pushed. */
   onServer?: readonly Entity[];
+  /** Versions from the vault of the sync code before. Those that win wait to be sent, with their stamps. */
+  inOldVault?: readonly Entity[];
   cursor?: string;
   /** Marks everything as waiting to be sent and forgets the cursor. */
   restartsSync?: true;
@@ -61,12 +63,12 @@ function mergeFromServer(state: State, versions: readonly Entity[]): Pick<Commit
 }
 
 export function toCommit(state: State, change: Change, now: number): Commit {
-  const { edits, slots, onServer, cursor, restartsSync } = change;
+  const { edits, slots, onServer, inOldVault, cursor, restartsSync } = change;
   return {
     number: state.commitNumber + 1,
     restartsSync,
     ...(onServer && mergeFromServer(state, onServer)),
-    pending: edits && stampEdits(state, edits, now),
+    pending: edits ? stampEdits(state, edits, now) : inOldVault && mergeFromServer(state, inOldVault).synced,
     cursor,
     slots: slots && Object.fromEntries(slots),
   };

@@ -1,0 +1,47 @@
+/** Which server addresses the app will talk to. */
+
+export type ParsedAddress = { address: string } | { problem: string };
+
+const loopbackHost = /^((.+\.)?localhost|127(\.\d+){3}|\[::1\])$/;
+const privateHost =
+  /^(.+\.local|10(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2}|\[f[cd][\da-f]{2}:.*\])$/;
+
+const isNearby = ({ hostname }: URL): boolean => loopbackHost.test(hostname) || privateHost.test(hostname);
+
+function urlOf(text: string): URL | undefined {
+  try {
+    return new URL(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Typed with no scheme, an address gets HTTPS, or HTTP where it is on this network. */
+export function parseAddress(typed: string): ParsedAddress {
+  const text = typed.trim();
+  if (!text) return { problem: 'Enter the address of your sync server.' };
+
+  const bare = text.includes('://') ? undefined : urlOf(`http://${text}`);
+  const url = urlOf(bare ? `${isNearby(bare) ? 'http' : 'https'}://${text}` : text);
+  if (!url || /\s/.test(text) || !['http:', 'https:'].includes(url.protocol)) {
+    return { problem: 'Enter an address such as sync.example.org.' };
+  }
+  if (url.username || url.password || url.search || url.hash) {
+    return { problem: 'Leave out any user name, and anything after ? or #.' };
+  }
+  if (url.protocol === 'http:' && !isNearby(url)) {
+    return { problem: 'Use https://. Plain HTTP is allowed only on your own network.' };
+  }
+  return { address: url.origin + url.pathname.replace(/\/+$/, '') };
+}
+
+/** An address that means another machine on every device. */
+export function isLoopback(address: string): boolean {
+  return loopbackHost.test(new URL(address).hostname);
+}
+
+/** HTTPS goes without saying. */
+export function formatAddress(address: string): string {
+  const short = address.replace(/^https:\/\//, '');
+  return isNearby(new URL(address)) ? address : short;
+}

@@ -1,0 +1,59 @@
+/** Records into sealed batches and back. Inside the seal is UTF-8 JSON: `{"records": [...]}`. */
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromString, utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
+import type { Batch, Cursor, PulledBatch } from '@lifting/protocol';
+import type { Entity } from '@/domain/entities';
+import type { Store } from '@/store/store';
+import type { CipherKey } from './parts';
+
+export const BATCH_FORMAT = 1;
+
+export interface PlainBatch {
+  records: Entity[];
+  bytes: Uint8Array;
+}
+
+const beyondAscii = /[\u0080-\uffff]/;
+
+const byteLength = (text: string): number =>
+  beyondAscii.test(text) ? utf8fromStringLoose(text).length : text.length;
+
+/** Ties a batch to its place in the log, so that it opens nowhere else. */
+const placeOf = (format: number, previous: Cursor): Uint8Array =>
+  utf8fromString(`${format}:${previous ?? ''}`);
+
+/** As many waiting records as fit, and always one. */
+export function cutBatch({ pendingIds, entities }: Store, maxBytes: number): PlainBatch {
+  const records: Entity[] = [];
+  const texts: string[] = [];
+  let size = 0;
+  for (const id of pendingIds) {
+    const record = entities.get(id);
+    if (!record) continue;
+    const text = JSON.stringify(record);
+    size += byteLength(text) + 1;
+    if (size > maxBytes && records.length > 0) break;
+    records.push(record);
+    texts.push(text);
+  }
+  return { records, bytes: utf8fromStringLoose(`{"records":[${texts.join(',')}]}`) };
+}
+
+export async function sealBatch(key: CipherKey, bytes: Uint8Array, previous: Cursor): Promise<Batch> {
+  return { format: BATCH_FORMAT, data: toBase64(await key.seal(bytes, placeOf(BATCH_FORMAT, previous))) };
+}
+
+/** All that merging needs. The rest may come from a newer version of the app, and is kept as it is. */
+function isRecord(value: Partial<Entity> | null): value is Entity {
+  return typeof value?.id === 'string' && typeof value.kind === 'string' && Number.isFinite(value.updatedAt);
+}
+
+/** Undefined for a batch that was altered, moved, or sealed with another key. */
+export async function openBatch(key: CipherKey, batch: PulledBatch): Promise<Entity[] | undefined> {
+  try {
+    const bytes = await key.open(fromBase64(batch.data), placeOf(batch.format, batch.previous));
+    return (JSON.parse(utf8toString(bytes)) as { records: (Entity | null)[] }).records.filter(isRecord);
+  } catch {
+    return undefined;
+  }
+}

@@ -1,0 +1,163 @@
+/** Brings the store and a vault level. Each step is one commit, so a kill anywhere loses only that step's time. */
+import { limits } from '@lifting/protocol';
+import type { Change } from '@/store/change';
+import type { Store } from '@/store/store';
+import { cutBatch } from './batch';
+import { isFailure, SyncError } from './failure';
+import { bookmarkSlot, type Bookmark, type Link } from './link';
+import type { Progress } from './status';
+import type { Vault } from './vault';
+
+const SMALLEST_BATCH_BYTES = limits.batchBytes / 16;
+/** An honest race is won long before this. */
+const MAX_CONFLICTS = 20;
+
+/** Runs the step again for as long as another device gets to the head first. */
+async function racing(step: () => Promise<void>): Promise<void> {
+  for (let conflicts = 0; ; conflicts += 1) {
+    try {
+      return await step();
+    } catch (error) {
+      if (!isFailure(error, 'conflict') || conflicts === MAX_CONFLICTS) throw error;
+    }
+  }
+}
+
+export class Exchange {
+  /** Halved when a push is too much for the link or the server, until the backlog is through. */
+  private batchBytes: number = limits.batchBytes;
+
+  constructor(
+    private readonly store: Store,
+    private readonly onProgress: (progress: Progress) => void,
+  ) {}
+
+  /** Starts from nothing unless the store's cursor and pending marks are about this link's vault. */
+  async bindTo({ vault, oldVault }: Link): Promise<void> {
+    const { store } = this;
+    const bookmark = store.read(bookmarkSlot);
+    if (bookmark?.vaultId !== vault.id) {
+      const oldVaultCursor = oldVault && bookmark?.vaultId === oldVault.id ? store.cursor : undefined;
+      await store.commit({
+        restartsSync: true,
+        slots: [bookmarkSlot.set({ vaultId: vault.id, oldVaultCursor })],
+      });
+    } else if (store.cursor === null && bookmark.oldVaultCursor) {
+      // The store may have been damaged, and have lost records that it had from the old vault.
+      await this.commit({}, { oldVaultCursor: null });
+    }
+  }
+
+  /** Offers everything again. What the vault turns out to hold is not sent. */
+  async mend(): Promise<void> {
+    await this.commit({ restartsSync: true }, { isMending: true });
+  }
+
+  async level(vault: Vault): Promise<void> {
+    await racing(async () => {
+      await this.pull(vault);
+      await this.push(vault);
+    });
+  }
+
+  /** Erases the old vault, at a head up to which the new one is known to hold everything. */
+  async moveOut(oldVault: Vault, vault: Vault): Promise<void> {
+    await racing(async () => {
+      await this.unlessGone(() => this.pullOld(oldVault));
+      await this.level(vault);
+      await this.unlessGone(() => oldVault.erase(this.bookmark.oldVaultCursor ?? null));
+    });
+  }
+
+  /** Pulls first, so that what only the cloud copy held stays on this device. */
+  async erase(vault: Vault): Promise<void> {
+    await this.unlessGone(() =>
+      racing(async () => {
+        await this.pull(vault);
+        await vault.erase(this.store.cursor);
+      }),
+    );
+  }
+
+  async markSynced(): Promise<void> {
+    const { isMending, unreadableBatches } = this.bookmark;
+    const syncedAt = this.store.clock.now();
+    await this.commit(
+      {},
+      { syncedAt, isMending: undefined, unreadableBatches: isMending ? 0 : unreadableBatches },
+    );
+  }
+
+  private async pull(vault: Vault): Promise<void> {
+    const pullPages = (): Promise<void> =>
+      vault.pull(this.store.cursor, ({ records, cursor, unreadableBatches, fraction }) => {
+        if (fraction < 1) this.onProgress({ direction: 'down', fraction });
+        const earlier = this.store.cursor === null ? 0 : (this.bookmark.unreadableBatches ?? 0);
+        return this.commit(
+          { onServer: records, cursor: cursor ?? undefined },
+          { unreadableBatches: earlier + unreadableBatches },
+        );
+      });
+    await this.pullOrRestart(pullPages, () => this.commit({ restartsSync: true }, { unreadableBatches: 0 }));
+  }
+
+  private async pullOld(oldVault: Vault): Promise<void> {
+    const pullPages = (): Promise<void> =>
+      oldVault.pull(this.bookmark.oldVaultCursor ?? null, ({ records, cursor }) =>
+        this.commit({ inOldVault: records }, { oldVaultCursor: cursor }),
+      );
+    await this.pullOrRestart(pullPages, () => this.commit({}, { oldVaultCursor: null }));
+  }
+
+  /** A server that was restored from a backup does not know the cursor, and may lack what it once had. */
+  private async pullOrRestart(pull: () => Promise<void>, restart: () => Promise<unknown>): Promise<void> {
+    try {
+      await pull();
+    } catch (error) {
+      if (!isFailure(error, 'reset')) throw error;
+      await restart();
+      await pull();
+    }
+  }
+
+  private async push(vault: Vault): Promise<void> {
+    const { store } = this;
+    for (let sent = 0; store.pendingIds.size > 0;) {
+      const { records, bytes } = cutBatch(store, this.batchBytes);
+      const waiting = store.pendingIds.size;
+      if (sent > 0 || records.length < waiting) {
+        this.onProgress({ direction: 'up', fraction: sent / (sent + waiting) });
+      }
+      try {
+        const cursor = await vault.push(store.cursor, bytes);
+        // The versions as they were sent: one that was edited meanwhile keeps its pending mark.
+        await store.commit({ onServer: records, cursor });
+        sent += records.length;
+      } catch (error) {
+        if (!isFailure(error, 'timeout', 'too_large') || this.batchBytes <= SMALLEST_BATCH_BYTES) throw error;
+        this.batchBytes /= 2;
+        if (isFailure(error, 'timeout')) throw error;
+      }
+    }
+    this.batchBytes = limits.batchBytes;
+  }
+
+  private async unlessGone(step: () => Promise<void>): Promise<void> {
+    try {
+      await step();
+    } catch (error) {
+      if (!isFailure(error, 'erased', 'unknown_vault')) throw error;
+    }
+  }
+
+  private get bookmark(): Bookmark {
+    const bookmark = this.store.read(bookmarkSlot);
+    if (!bookmark) throw new SyncError('stopped');
+    return bookmark;
+  }
+
+  /** A write that fails does not stop sync: on a full disk the cloud copy is what saves the log. */
+  private commit(change: Change, marks: Partial<Bookmark>): Promise<boolean> {
+    return this.store.commit({ ...change, slots: [bookmarkSlot.set({ ...this.bookmark, ...marks })] });
+  }
+}

@@ -1,0 +1,80 @@
+import type { Entity, Result } from '@/domain/entities';
+import { create } from '@/store/edits';
+import { addMovement, addResult } from '@/store/testing/test-store';
+import { createStandIn, type StandInOptions } from '../../../../server/src/testing/stand-in';
+import type { Network } from '../parts';
+import { ADDRESS, Device, type DeviceOptions } from './device';
+
+export async function startBackup(device: Device) {
+  await device.sync.setOn(true);
+  await device.sync.startBackup();
+  await device.sync.syncNow();
+  return device;
+}
+
+export async function joinWith(device: Device, code: string, address = ADDRESS) {
+  await device.sync.setOn(true);
+  const failure = await device.sync.join(code, address);
+  if (failure) throw new Error(`Could not join: ${failure.kind}`);
+  await device.sync.syncNow();
+  return device;
+}
+
+/** Each in turn, and again: enough for every change to reach every device. */
+export async function syncAll(...devices: Device[]) {
+  for (const device of [...devices, ...devices]) await device.sync.syncNow();
+}
+
+/** Stands between the devices and the server. `forward` sends the request on. */
+export type Interceptor = (
+  request: { url: string; path: string; init: RequestInit },
+  forward: () => Promise<Response>,
+) => Promise<Response>;
+
+/** Two devices in sync on one server, with a Back Squat of one result. */
+export async function pair(serverOptions?: StandInOptions) {
+  const server = createStandIn(serverOptions);
+  const wire: { intercept?: Interceptor } = {};
+  const fetch: Network['fetch'] = (url, init) => {
+    const forward = () => server.fetch(url, init);
+    return wire.intercept?.({ url, path: new URL(url).pathname, init }, forward) ?? forward();
+  };
+  const launch = (options?: Partial<DeviceOptions>) => Device.launch({ fetch, ...options });
+
+  const phone = await launch();
+  const squatId = addMovement(phone.store);
+  await addResult(phone.store, squatId, { load: 100, reps: 5 });
+  await startBackup(phone);
+  const tablet = await joinWith(await launch(), phone.sync.code!);
+  /** A new device, with only the code. */
+  const restore = async (code = phone.sync.code!) => joinWith(await launch(), code);
+  return { server, wire, launch, restore, phone, tablet, squatId };
+}
+
+export const recordsOf = ({ store }: Device): Record<string, Entity> => Object.fromEntries(store.entities);
+
+export const resultsOf = ({ store }: Device, movementId: string): readonly Result[] =>
+  store.index.log(movementId)?.results ?? [];
+
+/** Lightest first. */
+export const loadsOf = (device: Device, movementId: string) =>
+  resultsOf(device, movementId)
+    .map(({ load }) => load!)
+    .sort((a, b) => a - b);
+
+/** With notes of 1,000 characters, about 160 fill a batch. */
+export function addLongResults({ store }: Device, movementId: string, count: number, letter = 'n') {
+  const fields = {
+    movementId,
+    date: '2024-01-01',
+    load: 60,
+    loadUnit: 'kg',
+    reps: 5,
+    source: 'import',
+  } as const;
+  return store.commit({
+    edits: Array.from({ length: count }, () =>
+      create('result', store.newId(), { ...fields, notes: letter.repeat(1000) }),
+    ),
+  });
+}

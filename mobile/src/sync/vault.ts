@@ -1,0 +1,103 @@
+/** One vault on one server, in plain records: tokens and seals stay in here. */
+import type { CallName, CallReply, CallRequest, Cursor } from '@lifting/protocol';
+import type { Entity } from '@/domain/entities';
+import { BATCH_FORMAT, openBatch, sealBatch } from './batch';
+import { isFailure, SyncError } from './failure';
+import { fetchServerId, post } from './http';
+import { proofOf, sealingKeyOf } from './keys';
+import type { VaultAccess } from './link';
+import type { Cipher, CipherKey, Network } from './parts';
+
+export interface Page {
+  records: Entity[];
+  cursor: Cursor;
+  unreadableBatches: number;
+  /** How much of the pull is done, from 0 to 1. */
+  fraction: number;
+}
+
+/** Joins the vault, or makes it where the user asked for that. */
+export async function withNewToken(network: Network, access: VaultAccess): Promise<VaultAccess> {
+  const { address, code } = access;
+  const serverId = await fetchServerId(network, address);
+  const create = access.serverId === undefined;
+  if (!create && serverId !== access.serverId) throw new SyncError('other_server');
+  const { token } = await post(network, { address }, 'token', { proof: proofOf(code, serverId), create });
+  return { ...access, serverId, token };
+}
+
+export class Vault {
+  static async open(
+    network: Network,
+    cipher: Cipher,
+    access: VaultAccess,
+    save: (access: VaultAccess) => Promise<void>,
+  ): Promise<Vault> {
+    return new Vault(network, await cipher.importKey(sealingKeyOf(access.code)), access, save);
+  }
+
+  private constructor(
+    private readonly network: Network,
+    private readonly key: CipherKey,
+    private access: VaultAccess,
+    private readonly save: (access: VaultAccess) => Promise<void>,
+  ) {}
+
+  /** Hands over each page from the cursor to the head. The next one downloads meanwhile. */
+  async pull(since: Cursor, take: (page: Page) => Promise<unknown>): Promise<void> {
+    let next: Promise<CallReply<'pull'>> | undefined = this.fetchPage(since);
+    for (let done = 0; next;) {
+      const { batches, cursor, remaining }: CallReply<'pull'> = await next;
+      if (batches.length === 0) return;
+      if (batches.some(({ format }) => format > BATCH_FORMAT)) throw new SyncError('newer_format');
+      next = remaining > 0 ? this.fetchPage(cursor) : undefined;
+      // Its failure is thrown when its turn comes.
+      next?.catch(() => undefined);
+
+      const opened = await Promise.all(batches.map((batch) => openBatch(this.key, batch)));
+      done += batches.length;
+      await take({
+        records: opened.flatMap((records) => records ?? []),
+        cursor,
+        unreadableBatches: opened.filter((records) => !records).length,
+        fraction: done / (done + remaining),
+      });
+    }
+  }
+
+  /** Returns the new head. */
+  async push(since: Cursor, bytes: Uint8Array): Promise<string> {
+    return (await this.call('push', { since, batch: await sealBatch(this.key, bytes, since) })).cursor;
+  }
+
+  async erase(since: Cursor): Promise<void> {
+    await this.call('erase', { since });
+  }
+
+  private async fetchPage(since: Cursor): Promise<CallReply<'pull'>> {
+    const page = await this.call('pull', { since });
+    const [first] = page.batches;
+    const followsOn = first
+      ? first.previous === since && page.cursor !== since && page.cursor !== null
+      : page.cursor === since && page.remaining === 0;
+    if (!followsOn) throw new SyncError('bad_reply');
+    return page;
+  }
+
+  private async call<Name extends CallName>(
+    name: Name,
+    request: CallRequest<Name>,
+  ): Promise<CallReply<Name>> {
+    if (this.access.token) {
+      try {
+        return await post(this.network, this.access, name, request);
+      } catch (error) {
+        // Only a server that has shown its id is believed when it says that the vault is gone.
+        if (!isFailure(error, 'unauthorized', 'erased', 'unknown_vault')) throw error;
+      }
+    }
+    this.access = await withNewToken(this.network, this.access);
+    await this.save(this.access);
+    return post(this.network, this.access, name, request);
+  }
+}
