@@ -1,0 +1,26 @@
+/** Ids that every device works out alike, so that one file imported on two of them syncs to one copy. */
+import { sha256 } from '@noble/hashes/sha2.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { v4 as uuidFrom } from 'uuid';
+
+const ID_BYTES = 16;
+
+/**
+ * Tabulation hashing: an id is the XOR of the hashes of its pieces. A log repeats few names, days and scores,
+ * so each is hashed once, where a hash for every row would take seconds on a phone.
+ * Stored ids depend on this: a change here makes corrected results come back on the next import.
+ */
+export class DerivedIds {
+  private readonly hashesByPlace: Map<string | number, Uint8Array>[] = [];
+
+  of(...pieces: (string | number)[]): string {
+    const random = new Uint8Array(ID_BYTES);
+    pieces.forEach((piece, place) => {
+      const hashes = (this.hashesByPlace[place] ??= new Map<string | number, Uint8Array>());
+      let hash = hashes.get(piece);
+      if (!hash) hashes.set(piece, (hash = sha256(utf8ToBytes(`${place}:${piece}`))));
+      for (let at = 0; at < ID_BYTES; at++) random[at] = (random[at] ?? 0) ^ (hash[at] ?? 0);
+    });
+    return uuidFrom({ random });
+  }
+}
