@@ -22,7 +22,7 @@ const headlessLayers = ['domain', 'store', 'sync', 'csv', 'purchases'];
 const missingInHermes = (property, object) => ({ object, property, message: 'Hermes does not have it.' });
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '**/expo-env.d.ts', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', '**/expo-env.d.ts', 'dist-test-results', '.data']),
   expo,
   {
     settings: {

@@ -18,6 +18,11 @@ export const categoryNames: Record<Category, { one: string; all: string }> = {
 
 export const usualScoring: Record<Category, Scoring> = { lift: 'load_reps', cardio: 'time', workout: 'time' };
 
+export function movementValues(movement: Movement): MovementValues {
+  const { name, category, scoring, longerIsBetter, description, isFavorite } = movement;
+  return { name, category, scoring, longerIsBetter, description, isFavorite };
+}
+
 export function movementDraft(values: Partial<MovementValues>): MovementDraft {
   const {
     name = '',

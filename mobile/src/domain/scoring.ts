@@ -48,6 +48,14 @@ const loadReps: ScoringRule = {
     `${load === undefined ? 'Bodyweight' : `${formatEntered(load)} ${loadUnit}`} × ${reps}`,
 };
 
+/** A lift's bodyweight sets are measured by their reps. */
+export const bodyweightRule: ScoringRule = {
+  ...loadReps,
+  mainField: 'reps',
+  measure: ({ reps = 0 }) => reps,
+  reading: ({ reps }) => ({ value: String(reps), unit: reps === 1 ? 'rep' : 'reps' }),
+};
+
 const time: ScoringRule = {
   label: 'Time',
   mainField: 'timeSeconds',

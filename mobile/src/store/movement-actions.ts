@@ -35,6 +35,8 @@ export function replaceMovement(store: Store, log: MovementLog, values: Movement
   return id;
 }
 
-export function deleteMovement(store: Store, log: MovementLog): Promise<boolean> {
-  return store.commit({ edits: removals(log) });
+/** By id, so that results which arrived while the question was open go too. */
+export function deleteMovement(store: Store, movementId: string): Promise<boolean> {
+  const log = store.index.log(movementId);
+  return store.commit({ edits: log && removals(log) });
 }

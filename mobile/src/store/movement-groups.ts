@@ -45,3 +45,13 @@ export function groupMovements(
       return isSame ? known : { movement, members, foldedName };
     });
 }
+
+/** The groups whose name holds every word of the query, those that start with it first. */
+export function searchGroups(groups: readonly MovementGroup[], query: string): MovementGroup[] {
+  const folded = foldName(query);
+  const words = folded.split(' ');
+  const rank = ({ foldedName }: MovementGroup): number => Number(!foldedName.startsWith(folded));
+  return groups
+    .filter(({ foldedName }) => words.every((word) => foldedName.includes(word)))
+    .sort((a, b) => rank(a) - rank(b));
+}

@@ -1,4 +1,5 @@
 /** The log arranged by movement. What it returns never changes, and stays the same object until its content does. */
+import type { Day } from '@/domain/day';
 import {
   byDateThenEntry,
   byEntry,
@@ -85,6 +86,14 @@ export class MovementIndex {
         return last ? [{ group, last }] : [];
       })
       .sort((a, b) => byDateThenEntry(b.last, a.last));
+  }
+
+  /** Every movement's results of that day, oldest first. */
+  loggedOn(today: Day): Result[] {
+    return this.byLastResult()
+      .filter(({ last }) => last.date >= today)
+      .flatMap(({ group }) => this.logOf(group).results.filter(({ date }) => date === today))
+      .sort(byEntry);
   }
 
   /** The logs of the movements that have a goal, or a plan, by name. */

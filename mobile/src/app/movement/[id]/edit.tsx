@@ -1,0 +1,1 @@
+export { EditMovementScreen as default } from '@/screens/movement-form/edit-movement-screen';

@@ -1,0 +1,1 @@
+export { NewMovementScreen as default } from '@/screens/movement-form/new-movement-screen';

@@ -1,0 +1,20 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
+import { dayOf, noonOf } from '@/domain/day';
+import { colors } from '@/theme/tokens';
+import type { DatePickerProps } from './date-picker-props';
+
+export function DatePicker({ label, value, latest, onChange }: DatePickerProps): ReactElement {
+  return (
+    <DateTimePicker
+      accessibilityLabel={label}
+      mode="date"
+      display="compact"
+      themeVariant="dark"
+      accentColor={colors.action}
+      value={noonOf(value)}
+      maximumDate={latest ? noonOf(latest) : undefined}
+      onValueChange={(_event, date) => onChange(dayOf(date))}
+    />
+  );
+}

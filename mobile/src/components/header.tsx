@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { size, space } from '@/theme/tokens';
+import { Line } from './stack';
+import { Text } from './text';
+
+interface HeaderProps {
+  title: string;
+  /** Back or close. Without one the title is a tab's: large, at the left. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function Header({ title, leading, actions }: HeaderProps): ReactElement {
+  return (
+    <Line style={styles.header}>
+      {leading && <Line style={styles.side}>{leading}</Line>}
+      <Text
+        role="heading"
+        preset={leading ? 'header' : 'title'}
+        numberOfLines={3}
+        style={[styles.title, leading ? styles.centred : undefined]}
+      >
+        {title}
+      </Text>
+      <Line style={[styles.side, styles.end]}>{actions}</Line>
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: size.button, paddingHorizontal: space.inset, paddingVertical: space.tight },
+  side: { flexGrow: 1, minWidth: size.touch },
+  end: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+  centred: { textAlign: 'center' },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Barbell } from '@/domain/equipment';
+import { formatPlates } from '@/domain/plate-words';
+import { Sleeve } from './sleeve';
+import { Column } from './stack';
+import { Text } from './text';
+
+interface LoadedBarProps {
+  perSide: readonly number[];
+  barbell: Barbell;
+  note?: string;
+}
+
+/** The sleeve at arm's length, with its plates in words. */
+export function LoadedBar({ perSide, barbell, note }: LoadedBarProps): ReactElement {
+  return (
+    <Column gap="related">
+      <Sleeve perSide={perSide} barbell={barbell} scale="large" />
+      <View>
+        <Text preset="value">
+          {formatPlates(perSide)}
+          {perSide.length > 0 && <Text preset="quiet"> per side</Text>}
+        </Text>
+        {note !== undefined && <Text preset="quiet">{note}</Text>}
+      </View>
+    </Column>
+  );
+}

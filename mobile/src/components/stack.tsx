@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space } from '@/theme/tokens';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+export function Column({ gap = 'inline', style, ...props }: StackProps): ReactElement {
+  return <View style={[{ gap: space[gap] }, style]} {...props} />;
+}
+
+interface LineProps extends StackProps {
+  /** Pushes the children to the two ends, and wraps them when they do not fit. */
+  isSpread?: boolean;
+}
+
+export function Line({ gap = 'related', isSpread, style, ...props }: LineProps): ReactElement {
+  return (
+    <View style={[styles.line, isSpread && styles.spread, { columnGap: space[gap] }, style]} {...props} />
+  );
+}
+
+/** For a child of a line or a column. */
+export const flex = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  shrink: { flexShrink: 1 },
+});
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: space.tight },
+});

@@ -1,0 +1,111 @@
+/** Goals are measured against achieved records only. Whether one is reached is derived, so it can open again. */
+import { addWeeks } from 'date-fns/addWeeks';
+import { dayOf, formatDay, isDay, noonOf, type Day } from './day';
+import type { Goal, Result, Score } from './entities';
+import { formatDerived, formatReading } from './format';
+import { countsAsRecord, type Bests, type RecordRules } from './records';
+import { readScore, scoreDraft, type ScoreDraft } from './score-draft';
+import { beats, ruleOf, type ScoreField, type ScoringRule } from './scoring';
+import type { Content } from './stamped';
+import type { ParsedForm } from './typing';
+import { distanceUnits, loadUnits, type Units } from './units';
+
+export type GoalValues = Omit<Content<Goal>, 'movementId'>;
+
+export interface GoalDraft {
+  target: ScoreDraft;
+  dueDate?: string;
+}
+
+export interface GoalProgress {
+  goal: Goal;
+  target: Score;
+  /** From 0 to 1. */
+  share: number;
+  achievedAt?: Day;
+}
+
+interface History {
+  movement: RecordRules;
+  results: readonly Result[];
+  bests: Bests;
+}
+
+export function targetOf(rule: ScoringRule, { targetValue, targetReps, unit }: GoalValues): Score {
+  return {
+    [rule.mainField]: targetValue,
+    reps: targetReps,
+    loadUnit: loadUnits.find((loadUnit) => loadUnit === unit),
+    distanceUnit: distanceUnits.find((distanceUnit) => distanceUnit === unit),
+  };
+}
+
+export function goalProgress({ movement, results, bests: { record } }: History, goal: Goal): GoalProgress {
+  const rule = ruleOf(movement);
+  const target = targetOf(rule, goal);
+  if (!record) return { goal, target, share: 0 };
+  if (beats(rule, target, record)) {
+    const ratio = rule.measure(record) / rule.measure(target);
+    return { goal, target, share: rule.lowerIsBetter ? 1 / ratio : ratio };
+  }
+  const first = results.find((result) => countsAsRecord(movement, result) && !beats(rule, target, result));
+  return { goal, target, share: 1, achievedAt: first?.date };
+}
+
+/** Open goals first, the nearest on top; then those reached, the latest on top. */
+export function byUrgency(a: GoalProgress, b: GoalProgress): number {
+  if (a.achievedAt && b.achievedAt) return b.achievedAt.localeCompare(a.achievedAt);
+  return Number(a.achievedAt !== undefined) - Number(b.achievedAt !== undefined) || b.share - a.share;
+}
+
+/** `10 kg to go`, `0:12 to go`. Rounds and reps cannot be subtracted, so they show the best instead. */
+export function formatGap(rule: ScoringRule, target: Score, record: Score, units: Units): string {
+  if (rule.mainField === 'rounds') return `Best ${rule.describe(record)}`;
+  const gap = Math.abs(rule.measure(target) - rule.measure(record));
+  const { value, unit } = rule.reading({ [rule.mainField]: gap }, units);
+  const shown = unit === '' ? value : formatDerived(Math.max(Number(value), 0.1));
+  return `${formatReading({ value: shown, unit })} to go`;
+}
+
+export function formatDue(dueDate: Day, today: Day): string {
+  return `${dueDate < today ? 'Overdue since' : 'Due'} ${formatDay(dueDate, today)}`;
+}
+
+/** The length of a usual training block. */
+export function suggestedDueDate(today: Day): Day {
+  return dayOf(addWeeks(noonOf(today), 12));
+}
+
+export function goalDraft(rule: ScoringRule, units: Units, goal?: Goal): GoalDraft {
+  return { target: scoreDraft(units, goal && targetOf(rule, goal)), dueDate: goal?.dueDate };
+}
+
+/** A goal is a load, not a set; and a distance, not a pace. */
+export function fieldsOutsideGoal(rule: ScoringRule): ScoreField[] {
+  return [
+    ...(rule.mainField === 'load' ? (['reps'] as const) : []),
+    ...(rule.time === 'optional' ? (['timeSeconds'] as const) : []),
+  ];
+}
+
+const fixedUnits: Partial<Record<ScoreField, string>> = {
+  timeSeconds: 's',
+  rounds: 'rounds',
+  calories: 'cal',
+};
+
+export function readGoal(
+  rule: ScoringRule,
+  { target, dueDate }: GoalDraft,
+): ParsedForm<GoalValues, ScoreField | 'dueDate'> {
+  const score = readScore(rule, target, fieldsOutsideGoal(rule));
+  const dateErrors = dueDate === undefined || isDay(dueDate) ? undefined : { dueDate: 'Choose a real date' };
+  if (!score.ok || dateErrors)
+    return { ok: false, errors: { ...(!score.ok && score.errors), ...dateErrors } };
+  const { loadUnit, distanceUnit, reps } = score.value;
+  const unit = loadUnit ?? distanceUnit ?? fixedUnits[rule.mainField] ?? '';
+  return {
+    ok: true,
+    value: { targetValue: score.value[rule.mainField] ?? 0, targetReps: reps, unit, dueDate },
+  };
+}

@@ -1,0 +1,17 @@
+import { useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import type { MovementLog } from '@/store/movement-index';
+import type { Store } from '@/store/store';
+import { useServices } from './use-services';
+
+/** The one way to read the store while drawing. Draws again only when the selection, or one of its items, changes. */
+export function useStored<T>(select: (store: Store) => T): T {
+  const { store } = useServices();
+  const selectStable = useShallow(select);
+  return useSyncExternalStore(store.subscribe, () => selectStable(store));
+}
+
+/** Undefined once the movement is deleted, here or on another device. */
+export function useMovementLog(movementId: string): MovementLog | undefined {
+  return useStored(({ index }) => index.log(movementId));
+}

@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import type { Units } from '@/domain/units';
+import { useServices } from './use-services';
+
+export function useUnits(): Units {
+  return useStore(useServices().units);
+}

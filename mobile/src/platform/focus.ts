@@ -1,0 +1,5 @@
+import type { TextInput } from 'react-native';
+
+export function focusInPlace(input: TextInput): void {
+  input.focus();
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Row } from '@/components/row';
+import { notify } from '@/components/toast';
+import { companionLink } from '@/domain/companion-link';
+import type { Score } from '@/domain/entities';
+import { useUnits } from '@/hooks/use-units';
+import { openLink } from '@/platform/links';
+import type { MovementLog } from '@/store/movement-index';
+
+const base = process.env.EXPO_PUBLIC_COMPANION_URL ?? 'liftcompanion://target';
+
+/** Hands over the goal, else the PR. It writes nothing. */
+export function CompanionRow({ log, goal }: { log: MovementLog; goal?: Score }): ReactElement {
+  const units = useUnits();
+  const target = goal ?? log.bests.record;
+  const open = async (): Promise<void> => {
+    const link = companionLink(base, log.movement.name, target && log.rule.reading(target, units));
+    if (!(await openLink(link))) notify('Companion app not installed');
+  };
+  return <Row title="Open in companion app" icon="external" onPress={() => void open()} />;
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { CardList } from '@/components/card-list';
+import { IconButton } from '@/components/icon-button';
+import { showOverlay } from '@/components/overlay';
+import { Screen } from '@/components/screen';
+import type { Result } from '@/domain/entities';
+import { useServices } from '@/hooks/use-services';
+import { ResultSheet } from '@/screens/result-sheet/result-sheet';
+import { movementPath } from '@/screens/shared/open-movement';
+import { WithMovement } from '@/screens/shared/with-movement';
+import { updateMovement } from '@/store/movement-actions';
+import type { MovementLog } from '@/store/movement-index';
+import { HistoryRow } from './history-row';
+import { Overview } from './overview';
+
+function Detail({ log }: { log: MovementLog }): ReactElement {
+  const { store } = useServices();
+  const { id, name, isFavorite } = log.movement;
+
+  // It reads the log when tapped, so it stays the same function and a save draws one new row.
+  const openSheet = (result?: Result): void => {
+    const opened = store.index.log(id);
+    if (opened) showOverlay(<ResultSheet opened={opened} result={result} />);
+  };
+
+  return (
+    <Screen
+      hasList
+      title={name}
+      actions={
+        <>
+          <IconButton
+            label="Favorite"
+            icon={isFavorite ? 'starFilled' : 'star'}
+            tone="action"
+            isOn={isFavorite}
+            onPress={() => void updateMovement(store, log, { isFavorite: !isFavorite })}
+          />
+          <IconButton
+            icon="edit"
+            label="Edit Movement"
+            onPress={() => router.navigate(`${movementPath(id)}/edit`)}
+          />
+        </>
+      }
+      footer={<Button label="Log Result" onPress={openSheet} />}
+    >
+      <CardList
+        header={<Overview log={log} />}
+        items={[...log.results].reverse()}
+        keyOf={(result) => result.id}
+        renderRow={(result) => (
+          <HistoryRow
+            result={result}
+            rule={log.rule}
+            isRecord={result === log.bests.record}
+            onPress={openSheet}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function DetailScreen(): ReactElement {
+  return <WithMovement screen={Detail} />;
+}

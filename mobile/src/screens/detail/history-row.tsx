@@ -1,0 +1,34 @@
+import { memo, type ReactElement } from 'react';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { formatRecentDay } from '@/domain/day';
+import type { Result } from '@/domain/entities';
+import type { ScoringRule } from '@/domain/scoring';
+import { useToday } from '@/hooks/use-today';
+
+interface HistoryRowProps {
+  result: Result;
+  rule: ScoringRule;
+  isRecord: boolean;
+  onPress: (result: Result) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow({
+  result,
+  rule,
+  isRecord,
+  onPress,
+}: HistoryRowProps): ReactElement {
+  const today = useToday();
+  const detail = [result.isMaxAttempt && 'Max attempt', result.notes].filter(Boolean).join(' · ');
+  return (
+    <Row title={rule.describe(result)} detail={detail} onPress={() => onPress(result)}>
+      {isRecord && (
+        <Text preset="control" tone="record">
+          PR
+        </Text>
+      )}
+      <Text preset="quiet">{formatRecentDay(result.date, today)}</Text>
+    </Row>
+  );
+});

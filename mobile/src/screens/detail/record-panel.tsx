@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { Divider, Panel } from '@/components/card';
+import { Readout } from '@/components/readout';
+import { Line } from '@/components/stack';
+import { Text } from '@/components/text';
+import { formatRecentDay } from '@/domain/day';
+import { formatReading } from '@/domain/format';
+import { estimateReading, hasRecords, heavierThanRecord } from '@/domain/records';
+import { bodyweightRule } from '@/domain/scoring';
+import { useToday } from '@/hooks/use-today';
+import { useUnits } from '@/hooks/use-units';
+import type { MovementLog } from '@/store/movement-index';
+
+function whyNoRecord({ movement, results }: MovementLog): string {
+  if (!hasRecords(movement)) return 'On an assisted lift more load is more help, so it keeps no record.';
+  return results.length > 0
+    ? 'A single or a max attempt sets the first one.'
+    : 'Log a result to set the first one.';
+}
+
+/** What was achieved, large; and apart from it and quieter, what is only estimated. */
+export function RecordPanel({ log }: { log: MovementLog }): ReactElement {
+  const units = useUnits();
+  const today = useToday();
+  const { rule, bests } = log;
+  const { record, estimate, mostReps } = bests;
+  const heaviest = heavierThanRecord(bests);
+  const shown = record ?? (estimate ? undefined : mostReps);
+
+  return (
+    <Panel isRecessed role="region" aria-label="Record">
+      {shown ? (
+        <>
+          <Line isSpread>
+            <Text preset="row" tone={record ? 'record' : 'text'}>
+              {record ? 'PR' : 'Most reps'}
+            </Text>
+            <Text preset="quiet">{formatRecentDay(shown.date, today)}</Text>
+          </Line>
+          <Readout
+            tone={record ? 'record' : 'text'}
+            reading={(record ? rule : bodyweightRule).reading(shown, units)}
+          />
+        </>
+      ) : (
+        <>
+          <Text preset="value">{hasRecords(log.movement) ? 'No record yet' : 'No record'}</Text>
+          <Text preset="quiet">{whyNoRecord(log)}</Text>
+        </>
+      )}
+      {heaviest && <Text tone="quiet">{`Heaviest: ${rule.describe(heaviest)}`}</Text>}
+      {mostReps && mostReps !== shown && <Text tone="quiet">{`Most reps: ${rule.describe(mostReps)}`}</Text>}
+      {estimate && (
+        <>
+          <Divider />
+          <Line isSpread>
+            <Text tone="quiet">{`Estimated ${formatReading(estimateReading(estimate, units.load))}`}</Text>
+            <Text preset="quiet">{`from ${rule.describe(estimate.from)}`}</Text>
+          </Line>
+        </>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { CardList } from '@/components/card-list';
+import { EmptyState } from '@/components/empty-state';
+import { IconButton } from '@/components/icon-button';
+import { showOverlay } from '@/components/overlay';
+import { Screen } from '@/components/screen';
+import { byUrgency, goalProgress } from '@/domain/goals';
+import { hasRecords } from '@/domain/records';
+import { useServices } from '@/hooks/use-services';
+import { useStored } from '@/hooks/use-stored';
+import { MovementPicker } from '@/screens/shared/movement-picker';
+import { GoalRow } from './goal-row';
+import { GoalSheet } from './goal-sheet';
+
+export function GoalsScreen(): ReactElement {
+  const { store } = useServices();
+  const logs = useStored(({ index }) => index.logsWith('goal'));
+  const rows = logs
+    .flatMap((log) => log.goals.map((goal) => ({ log, progress: goalProgress(log, goal) })))
+    .sort((a, b) => byUrgency(a.progress, b.progress));
+
+  const setGoal = (movementId: string): void => {
+    const log = store.index.log(movementId);
+    if (log) showOverlay(<GoalSheet log={log} />);
+  };
+  const addGoal = (): void => showOverlay(<MovementPicker accepts={hasRecords} onPick={setGoal} />);
+
+  return (
+    <Screen
+      isTab
+      hasList
+      title="Goals"
+      actions={<IconButton icon="add" label="New Goal" onPress={addGoal} />}
+    >
+      <CardList
+        items={rows}
+        keyOf={({ progress }) => progress.goal.id}
+        renderRow={(row) => <GoalRow showsMovement {...row} />}
+        empty={
+          <EmptyState title="No goals yet" detail="Only achieved records move a goal. Estimates never do.">
+            <Button label="Set Goal" onPress={addGoal} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/card';
+import { Section } from '@/components/section';
+import { useStored } from '@/hooks/use-stored';
+import { MovementRow } from '@/screens/shared/movement-row';
+import { openMovement } from '@/screens/shared/open-movement';
+
+const RECENT_COUNT = 10;
+
+export function Recent(): ReactElement | null {
+  const ids = useStored(({ index }) =>
+    index
+      .byLastResult()
+      .slice(0, RECENT_COUNT)
+      .map(({ group }) => group.movement.id),
+  );
+  if (ids.length === 0) return null;
+  return (
+    <Section title="Recent">
+      <Card>
+        {ids.map((id) => (
+          <MovementRow key={id} movementId={id} onPress={openMovement} />
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Card } from '@/components/card';
+import { ask } from '@/components/dialog';
+import { Row } from '@/components/row';
+import { goBack } from '@/components/screen';
+import { formatCount } from '@/domain/format';
+import { movementValues, type MovementValues } from '@/domain/movement-draft';
+import { useServices } from '@/hooks/use-services';
+import { movementPath } from '@/screens/shared/open-movement';
+import { WithMovement } from '@/screens/shared/with-movement';
+import { changedFields } from '@/store/edits';
+import { deleteMovement, replaceMovement, updateMovement } from '@/store/movement-actions';
+import type { MovementLog } from '@/store/movement-index';
+import { MovementForm } from './movement-form';
+
+function EditMovement({ log }: { log: MovementLog }): ReactElement {
+  const { store } = useServices();
+  const [opened] = useState(() => movementValues(log.movement));
+  const { id, name } = log.movement;
+
+  const save = (values: MovementValues): void => {
+    if (values.scoring === log.movement.scoring) {
+      void updateMovement(store, log, changedFields(opened, values));
+      goBack(movementPath(id));
+    } else {
+      router.dismissTo('/');
+      router.push(movementPath(replaceMovement(store, log, values)));
+    }
+  };
+
+  const deleteNow = (): void => {
+    router.dismissTo('/');
+    void deleteMovement(store, id);
+  };
+
+  const askToDelete = (leave: (task: () => void) => void): void =>
+    ask({
+      title: `Delete ${name}?`,
+      message: `This also deletes its ${formatCount(log.results.length, 'result')}, its goals and its plans. It cannot be undone.`,
+      choices: [{ label: 'Delete', isDestructive: true, onPress: () => leave(deleteNow) }],
+    });
+
+  return (
+    <MovementForm
+      title="Edit Movement"
+      log={log}
+      opensWith={opened}
+      parent={movementPath(id)}
+      onSave={save}
+      renderEnd={(leave) => (
+        <Card>
+          <Row title="Delete" tone="danger" onPress={() => askToDelete(leave)} />
+        </Card>
+      )}
+    />
+  );
+}
+
+export function EditMovementScreen(): ReactElement {
+  return <WithMovement screen={EditMovement} />;
+}

@@ -1,0 +1,133 @@
+import type { Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { TextField } from '@/components/field';
+import { RadioRow, Row, SwitchRow } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { Segmented } from '@/components/segmented';
+import { useLeaveGuard } from '@/components/use-leave-guard';
+import { categories, scorings, type Category } from '@/domain/entities';
+import {
+  categoryNames,
+  movementDraft,
+  readMovement,
+  usualScoring,
+  type MovementValues,
+} from '@/domain/movement-draft';
+import { scoringRules } from '@/domain/scoring';
+import { useDraft } from '@/hooks/use-draft';
+import { useStored } from '@/hooks/use-stored';
+import type { MovementLog } from '@/store/movement-index';
+
+interface MovementFormProps {
+  title: string;
+  opensWith: Partial<MovementValues>;
+  /** The movement being edited. */
+  log?: MovementLog;
+  parent?: Href;
+  onSave: (values: MovementValues) => void;
+  /** Given the way to leave the form without being asked about its changes. */
+  renderEnd?: (leave: (task: () => void) => void) => ReactNode;
+}
+
+export function MovementForm({
+  title,
+  opensWith,
+  log,
+  parent,
+  onSave,
+  renderEnd,
+}: MovementFormProps): ReactElement {
+  const others = useStored(({ index }) =>
+    index.groups().flatMap(({ movement }) => (movement.id === log?.movement.id ? [] : [movement])),
+  );
+  const hasResults = Boolean(log?.results.length);
+  const { initial, draft, change, hasChanges, errors, submit } = useDraft(
+    () => movementDraft(opensWith),
+    // A result may have arrived from another device since the scoring was changed in this form.
+    (typed) => readMovement(log && hasResults ? { ...typed, scoring: log.movement.scoring } : typed, others),
+  );
+  const leave = useLeaveGuard(hasChanges);
+  const save = (): void => submit((values) => leave(() => onSave(values)));
+
+  const changeCategory = (category: Category): void => {
+    const followsCategory = !log && draft.scoring === usualScoring[draft.category];
+    change({ category, scoring: followsCategory ? usualScoring[category] : draft.scoring });
+  };
+  const dropsGoals = draft.scoring !== initial.scoring && Boolean(log?.goals.length || log?.plans.length);
+
+  return (
+    <Screen title={title} parent={parent} footer={<Button label="Save" onPress={save} />}>
+      <TextField
+        label="Name"
+        value={draft.name}
+        error={errors.name}
+        autoFocus={!log}
+        autoCapitalize="words"
+        onChangeText={(name) => change({ name })}
+        onSubmitEditing={save}
+      />
+      <Segmented
+        label="Category"
+        options={categories}
+        value={draft.category}
+        onChange={changeCategory}
+        labelOf={(category) => categoryNames[category].one}
+      />
+      {(draft.category === 'workout' || draft.description !== '') && (
+        <TextField
+          multiline
+          label="Description"
+          value={draft.description}
+          error={errors.description}
+          onChangeText={(description) => change({ description })}
+        />
+      )}
+      <Section title="Scoring">
+        {hasResults ? (
+          <Card>
+            <Row
+              title={scoringRules[initial.scoring].label}
+              detail="Scoring cannot change once a movement has results, because they would be misread."
+            />
+          </Card>
+        ) : (
+          <View role="radiogroup" aria-label="Scoring">
+            <Card>
+              {scorings.map((scoring) => (
+                <RadioRow
+                  key={scoring}
+                  title={scoringRules[scoring].label}
+                  detail={
+                    dropsGoals && scoring === draft.scoring ? 'Saving removes its goals and plans' : undefined
+                  }
+                  isOn={scoring === draft.scoring}
+                  onPress={() => change({ scoring })}
+                />
+              ))}
+            </Card>
+          </View>
+        )}
+      </Section>
+      <Card>
+        {draft.scoring === 'time' && (
+          <SwitchRow
+            title="Longer is better"
+            detail="For holds, such as a plank"
+            isOn={draft.longerIsBetter}
+            onChange={(longerIsBetter) => change({ longerIsBetter })}
+          />
+        )}
+        <SwitchRow
+          title="Favorite"
+          isOn={draft.isFavorite}
+          onChange={(isFavorite) => change({ isFavorite })}
+        />
+      </Card>
+      {renderEnd?.(leave)}
+    </Screen>
+  );
+}

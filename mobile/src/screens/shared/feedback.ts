@@ -1,0 +1,29 @@
+/** What the lifter is told after a change. Nothing is announced until it is on disk; a failed write has its own notice. */
+import { notify } from '@/components/toast';
+import type { Entity } from '@/domain/entities';
+import { haptics } from '@/platform/haptics';
+import type { Preference } from '@/store/preferences';
+import type { ResultOutcome } from '@/store/result-actions';
+import type { Store } from '@/store/store';
+import { deleteWithUndo } from '@/store/undoable';
+
+export async function announceResult(
+  saving: Promise<ResultOutcome>,
+  otherwise = 'Result saved',
+): Promise<void> {
+  const { isSaved, isRecord } = await saving;
+  if (!isSaved) return;
+  if (isRecord) haptics.newRecord();
+  notify(isRecord ? 'New PR!' : otherwise, { tone: isRecord ? 'record' : 'text' });
+}
+
+export async function deleteAndOfferUndo(store: Store, entity: Entity, message: string): Promise<void> {
+  const { isSaved, undo } = deleteWithUndo(store, entity);
+  if (await isSaved) notify(message, { undo });
+}
+
+export function savePreference<T>(preference: Preference<T>, value: T): void {
+  preference
+    .set(value)
+    .catch(() => notify('The setting could not be saved. Free some storage.', { tone: 'danger' }));
+}

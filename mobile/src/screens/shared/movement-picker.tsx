@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { CardList } from '@/components/card-list';
+import { EmptyState } from '@/components/empty-state';
+import { useOverlay } from '@/components/overlay';
+import { SearchField } from '@/components/search-field';
+import { Sheet } from '@/components/sheet';
+import type { Movement } from '@/domain/entities';
+import { useStored } from '@/hooks/use-stored';
+import { searchGroups } from '@/store/movement-groups';
+import { MovementRow } from './movement-row';
+
+interface MovementPickerProps {
+  accepts: (movement: Movement) => boolean;
+  onPick: (movementId: string) => void;
+}
+
+export function MovementPicker({ accepts, onPick }: MovementPickerProps): ReactElement {
+  const { close } = useOverlay();
+  const [query, setQuery] = useState('');
+  const groups = useStored(({ index }) => index.groups());
+  return (
+    <Sheet hasList title="Choose a movement">
+      <CardList
+        header={<SearchField label="Search movements" value={query} onChange={setQuery} />}
+        items={searchGroups(groups, query).filter(({ movement }) => accepts(movement))}
+        keyOf={({ movement }) => movement.id}
+        renderRow={({ movement }) => (
+          <MovementRow movementId={movement.id} onPress={(id) => close(() => onPick(id))} />
+        )}
+        empty={<EmptyState title="No movement found" detail="Movements are added on Home." />}
+      />
+    </Sheet>
+  );
+}

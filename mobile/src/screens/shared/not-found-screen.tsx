@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Screen } from '@/components/screen';
+
+export function NotFoundScreen(): ReactElement {
+  return (
+    <Screen title="Not found" footer={<Button label="Go to Home" onPress={() => router.dismissTo('/')} />}>
+      <EmptyState title="There is nothing here" detail="It was deleted, or the link is wrong." />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+/** Builds the app's services from the platform's parts. Nothing else joins the two. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Units } from '@/domain/units';
+import { newId } from '@/platform/ids';
+import { regionalUnits } from '@/platform/region';
+import { openStoreFiles } from '@/platform/store-files';
+import { systemClock } from '@/store/clock';
+import { loadPreference, type Preference } from '@/store/preferences';
+import { Store } from '@/store/store';
+
+export interface Services {
+  store: Store;
+  units: Preference<Units>;
+}
+
+export interface LaunchOptions {
+  /** Opens a damaged store even if none of it can be read. */
+  acceptsLoss?: boolean;
+  /** Another browser tab has opened the store, and this one can no longer write. */
+  onTakenOver: () => void;
+}
+
+export async function createServices({ acceptsLoss, onTakenOver }: LaunchOptions): Promise<Services> {
+  const [files, units] = await Promise.all([
+    openStoreFiles(onTakenOver),
+    loadPreference(AsyncStorage, 'units', regionalUnits()),
+  ]);
+  const store = await Store.open({ files, clock: systemClock, newId }, { acceptsLoss });
+  return { store, units };
+}
