@@ -30,6 +30,8 @@ export interface Choices extends Answers {
 }
 
 export interface Preview {
+  survey: Survey;
+  part: number;
   rows: PreviewRow[];
   byOutcome: Record<Outcome, PreviewRow[]>;
   newMovements: Target[];
@@ -127,6 +129,8 @@ export function* previewPart(store: Store, survey: Survey, part: number, choices
     read.map(([, content]) => content),
   );
   return {
+    survey,
+    part,
     rows,
     byOutcome,
     newMovements: [...newMovements],

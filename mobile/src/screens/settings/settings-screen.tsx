@@ -9,6 +9,7 @@ import { distanceUnits, loadUnits } from '@/domain/units';
 import { useServices } from '@/hooks/use-services';
 import { useUnits } from '@/hooks/use-units';
 import { savePreference } from '@/screens/shared/feedback';
+import { ExportRow, ImportRow } from './csv-rows';
 
 function UnitSettings(): ReactElement {
   const preference = useServices().units;
@@ -44,7 +45,10 @@ export function SettingsScreen(): ReactElement {
         <UnitSettings />
       </Section>
       <Section title="Your data">
-        <Card>{null}</Card>
+        <Card>
+          <ImportRow />
+          <ExportRow />
+        </Card>
         <Text preset="small">
           No account, ads or analytics. Your log stays on this device unless you turn on sync.
         </Text>

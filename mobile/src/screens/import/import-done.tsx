@@ -1,0 +1,47 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { goBack, Screen } from '@/components/screen';
+import { Column } from '@/components/stack';
+import { notify } from '@/components/toast';
+import type { Imported } from '@/csv/import-actions';
+import { formatCount } from '@/domain/format';
+import { useStored } from '@/hooks/use-stored';
+
+interface ImportDoneProps {
+  imported: Imported;
+  onUndone: () => void;
+  onNextPart?: () => void;
+}
+
+export function ImportDone({ imported, onUndone, onNextPart }: ImportDoneProps): ReactElement {
+  const [wasTried, setWasTried] = useState(false);
+  const hasSaveError = useStored(({ saveError }) => saveError !== undefined);
+  const results = formatCount(imported.count, 'result');
+  const unsaved = hasSaveError ? `${results} waiting to be saved` : `Saving ${results}`;
+  const title = wasTried && !hasSaveError ? `${results} imported` : unsaved;
+
+  useEffect(() => void imported.isSaved.then(() => setWasTried(true)), [imported]);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  const undo = (): void => {
+    imported.undo();
+    notify('Import undone');
+    onUndone();
+  };
+  // Not in the footer, where the second tap of a double tap on Confirm would take Undo away.
+  return (
+    <Screen title="Import" parent="/settings">
+      <EmptyState title={title}>
+        <Column gap="related">
+          <Button
+            label={onNextPart ? 'Next part' : 'Done'}
+            onPress={onNextPart ?? (() => goBack('/settings'))}
+          />
+          {imported.count > 0 && <Button preset="secondary" label="Undo" onPress={undo} />}
+        </Column>
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Screen } from '@/components/screen';
+import { flex } from '@/components/stack';
+import { FileFault } from '@/csv/faults';
+import { openTable, type Table } from '@/csv/table';
+import { pickFile } from '@/platform/pick-file';
+import { FileImport } from './file-import';
+
+const UNOPENED = 'It could not be opened. If it is in a cloud folder, download it first.';
+
+export function ImportScreen(): ReactElement {
+  const [file, setFile] = useState<{ name: string; table: Table }>();
+  const [fault, setFault] = useState<string>();
+  const isPicking = useRef(false);
+
+  const fail = useCallback((error: unknown) => {
+    setFile(undefined);
+    setFault(error instanceof FileFault ? error.message : UNOPENED);
+  }, []);
+
+  const choose = async (): Promise<void> => {
+    // A phone's picker throws if it is opened twice.
+    if (isPicking.current) return;
+    isPicking.current = true;
+    await pickFile(async (picked) => setFile({ name: picked.name, table: await openTable(picked) })).catch(
+      fail,
+    );
+    isPicking.current = false;
+  };
+
+  if (file) return <FileImport {...file} onError={fail} />;
+  return (
+    <Screen
+      title="Import"
+      parent="/settings"
+      footer={<Button label="Choose file" onPress={() => void choose()} />}
+    >
+      {fault ? (
+        <View role="alert" style={flex.grow}>
+          <EmptyState title="Could not read this file" detail={fault} />
+        </View>
+      ) : (
+        <EmptyState
+          title="Import a CSV file"
+          detail="An export of Strong, Hevy, FitNotes or this app, or your own sheet with date and movement columns. You see a preview before anything is saved."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from 'react';
+import { Card } from '@/components/card';
+import { SwitchRow } from '@/components/row';
+import { Section } from '@/components/section';
+import { Column } from '@/components/stack';
+import { Text } from '@/components/text';
+import { MAX_ROWS_PER_IMPORT } from '@/csv/limits';
+import type { Choices, Preview } from '@/csv/preview';
+import { formatCount } from '@/domain/format';
+import { ColumnMapping, type PickColumn } from './column-mapping';
+import { FileRow } from './file-row';
+import { Questions } from './questions';
+import { NewMovements, OutcomeCounts } from './summary';
+
+const ROWS_SHOWN = 50;
+
+interface PreviewBodyProps {
+  name: string;
+  preview: Preview;
+  choices: Choices;
+  onChoose: (choices: Choices) => void;
+  onPickColumn: PickColumn;
+}
+
+/** Memoised, because its parent draws again with each step of the progress bar. */
+export const PreviewBody = memo(function PreviewBody(props: PreviewBodyProps): ReactElement {
+  const { name, preview, choices, onChoose, onPickColumn } = props;
+  const { survey, part, rows, repeatCount } = preview;
+  const size = formatCount(rows.length, 'row');
+  return (
+    <>
+      <Column gap="pair">
+        <Text preset="value">{name}</Text>
+        <Text preset="quiet">
+          {survey.parts.length > 1
+            ? `Part ${part + 1} of ${survey.parts.length}: ${size}. One import takes at most ${formatCount(MAX_ROWS_PER_IMPORT, 'row')}, so this file goes in parts.`
+            : size}
+        </Text>
+      </Column>
+      <Questions preview={preview} answers={choices} onAnswer={onChoose} onPickColumn={onPickColumn} />
+      <OutcomeCounts preview={preview} />
+      <Card>
+        {repeatCount > 0 && (
+          <SwitchRow
+            title="Keep equal rows"
+            detail={`${formatCount(repeatCount, 'row')} the same as an earlier one. Keep them if they are separate sets.`}
+            isOn={choices.keepsRepeats ?? false}
+            onChange={(keepsRepeats) => onChoose({ keepsRepeats })}
+          />
+        )}
+        {preview.newMovements.length > 0 && <NewMovements targets={preview.newMovements} />}
+        <ColumnMapping survey={survey} onPick={onPickColumn} />
+      </Card>
+      <Section title={rows.length > ROWS_SHOWN ? `First ${ROWS_SHOWN} rows` : 'Rows'}>
+        <Card>
+          {rows.slice(0, ROWS_SHOWN).map((row) => (
+            <FileRow key={row.source.line} row={row} columns={survey.columns} />
+          ))}
+        </Card>
+      </Section>
+    </>
+  );
+});

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Card } from '@/components/card';
+import { showOverlay } from '@/components/overlay';
+import { Row } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { notify } from '@/components/toast';
+import { exportResults, type ExportFile } from '@/csv/export';
+import { inSlices } from '@/csv/work';
+import { formatDay } from '@/domain/day';
+import { useServices } from '@/hooks/use-services';
+import { useToday } from '@/hooks/use-today';
+import { clearSharedFiles, shareCsv } from '@/platform/share-file';
+
+function reportFailure(): void {
+  notify('Could not export. Free some storage and try again.', { tone: 'danger' });
+}
+
+/** A share sheet takes one file at a time. */
+function ExportFilesSheet({ files }: { files: ExportFile[] }): ReactElement {
+  const today = useToday();
+  return (
+    <Sheet title="Export" height="medium">
+      <Text tone="quiet">
+        Your log is in {files.length} files, so that each is small enough to import again. Save all of them.
+      </Text>
+      <Card>
+        {files.map((file, at) => (
+          <Row
+            key={file.name}
+            title={`File ${at + 1} of ${files.length}`}
+            detail={`${formatDay(file.firstDay, today)} to ${formatDay(file.lastDay, today)}`}
+            icon="external"
+            onPress={() => void shareCsv(file).catch(reportFailure)}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}
+
+export function ExportRow(): ReactElement {
+  const { store } = useServices();
+  const [isBusy, setIsBusy] = useState(false);
+
+  const exportAll = async (): Promise<void> => {
+    clearSharedFiles();
+    const files = (await inSlices(exportResults(store))) ?? [];
+    if (files.length > 1) showOverlay(<ExportFilesSheet files={files} />);
+    else if (files[0]) await shareCsv(files[0]);
+    else notify('No results to export yet');
+  };
+  const start = (): void => {
+    setIsBusy(true);
+    void exportAll()
+      .catch(reportFailure)
+      .finally(() => setIsBusy(false));
+  };
+
+  return (
+    <Row
+      title="Export"
+      accessibleName="Export"
+      detail={isBusy ? 'Writing the file…' : 'All results, as a CSV file'}
+      icon="external"
+      isDisabled={isBusy}
+      onPress={start}
+    />
+  );
+}
+
+export function ImportRow(): ReactElement {
+  return (
+    <Row
+      title="Import"
+      accessibleName="Import"
+      detail="From Strong, Hevy, FitNotes or a sheet"
+      icon="forward"
+      onPress={() => router.navigate('/import')}
+    />
+  );
+}
