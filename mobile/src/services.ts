@@ -1,9 +1,14 @@
 /** Builds the app's services from the platform's parts. Nothing else joins the two. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
+import { defaultEquipment, type EquipmentByUnit } from '@/domain/equipment';
 import type { Units } from '@/domain/units';
 import { newId } from '@/platform/ids';
 import { regionalUnits } from '@/platform/region';
 import { openStoreFiles } from '@/platform/store-files';
+import { createLocalBilling } from '@/purchases/local-billing';
+import { PaidTier } from '@/purchases/paid-tier';
 import { systemClock } from '@/store/clock';
 import { loadPreference, type Preference } from '@/store/preferences';
 import { Store } from '@/store/store';
@@ -11,6 +16,8 @@ import { Store } from '@/store/store';
 export interface Services {
   store: Store;
   units: Preference<Units>;
+  equipment: Preference<EquipmentByUnit>;
+  paidTier: PaidTier;
 }
 
 export interface LaunchOptions {
@@ -21,10 +28,14 @@ export interface LaunchOptions {
 }
 
 export async function createServices({ acceptsLoss, onTakenOver }: LaunchOptions): Promise<Services> {
-  const [files, units] = await Promise.all([
+  const [files, units, equipment] = await Promise.all([
     openStoreFiles(onTakenOver),
     loadPreference(AsyncStorage, 'units', regionalUnits()),
+    loadPreference(AsyncStorage, 'equipment', defaultEquipment),
   ]);
   const store = await Store.open({ files, clock: systemClock, newId }, { acceptsLoss });
-  return { store, units };
+  const paidTier = new PaidTier(store, createLocalBilling(store, getLocales()[0]));
+  void paidTier.check();
+  AppState.addEventListener('change', (state) => void (state === 'active' && paidTier.check()));
+  return { store, units, equipment, paidTier };
 }

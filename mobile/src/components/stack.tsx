@@ -25,6 +25,8 @@ export function Line({ gap = 'related', isSpread, style, ...props }: LineProps):
 export const flex = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1, flexShrink: 1 },
+  /** The main one of two buttons. */
+  wide: { flexGrow: 3, flexShrink: 1 },
   shrink: { flexShrink: 1 },
 });
 

@@ -51,7 +51,7 @@ export function newMaxDraft(bests: Bests, unit: LoadUnit): MaxDraft {
 
 export function storedMaxDraft(source: MaxSource, max: Weight): MaxDraft {
   return source === 'manual'
-    ? { source, typed: formatEntered(max.value), unit: max.unit }
+    ? { source, typed: String(max.value), unit: max.unit }
     : { source, held: max, typed: '', unit: max.unit };
 }
 

@@ -1,5 +1,4 @@
 /** The Plan Session form: what it opens with, and how it is edited. */
-import { formatEntered } from './format';
 import { newMaxDraft, storedMaxDraft, type MaxDraft } from './one-rep-max';
 import type { PlanRow, PlanValues } from './plan';
 import { planTemplates, type PlanTemplate } from './plan-templates';
@@ -31,7 +30,7 @@ function rowDrafts(rows: readonly PlanRow[], firstKey = 1): RowDraft[] {
     draftKey: firstKey + index,
     sets: String(row.sets),
     reps: String(row.reps),
-    percent: formatEntered(row.percent),
+    percent: String(row.percent),
   }));
 }
 
@@ -43,7 +42,7 @@ export function draftOfPlan(plan: PlanValues): PlanDraft {
   return {
     name: plan.name ?? '',
     max: storedMaxDraft(plan.oneRmSource, { value: plan.oneRm, unit: plan.unit }),
-    trainingMaxPercent: formatEntered(plan.trainingMaxPercent ?? 100),
+    trainingMaxPercent: String(plan.trainingMaxPercent ?? 100),
     rows: rowDrafts(plan.rows),
   };
 }
@@ -79,7 +78,6 @@ export function removeRow(rows: readonly RowDraft[], row: RowDraft): RowDraft[] 
   return rows.filter(({ draftKey }) => draftKey !== row.draftKey);
 }
 
-/** Also puts back a row that was removed. */
 export function placeRow(rows: readonly RowDraft[], row: RowDraft, index: number): RowDraft[] {
   const others = removeRow(rows, row);
   return [...others.slice(0, index), row, ...others.slice(index)];
@@ -88,4 +86,9 @@ export function placeRow(rows: readonly RowDraft[], row: RowDraft, index: number
 /** Puts the warm-up first, in place of any that was there. */
 export function withWarmUp(rows: readonly RowDraft[], warmUp: readonly PlanRow[]): RowDraft[] {
   return [...rowDrafts(warmUp, unusedKey(rows)), ...rows.filter(({ isWarmUp }) => !isWarmUp)];
+}
+
+/** Undo. Its old key may have gone to a row added since. */
+export function restoreRow(rows: readonly RowDraft[], row: RowDraft, index: number): RowDraft[] {
+  return placeRow(rows, { ...row, draftKey: unusedKey(rows) }, index);
 }

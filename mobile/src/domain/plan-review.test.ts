@@ -1,4 +1,4 @@
-import { isKnownPlan, summarizeRows, type Plan } from './plan';
+import { isKnownPlan, summarizePlan, type Plan } from './plan';
 import {
   addRow,
   duplicateRow,
@@ -27,12 +27,12 @@ test('5/3/1 takes its percentages from a training max that is not rounded first'
 });
 
 test('the templates are the published ones', () => {
-  expect(planTemplates.map(({ rows }) => summarizeRows(rows))).toEqual([
+  expect(planTemplates.map(summarizePlan)).toEqual([
     '5 × 5 @ 80%',
-    '5/5/5+ @ 65/75/85%',
-    '3/3/3+ @ 70/80/90%',
-    '5/3/1+ @ 75/85/95%',
-    '5/5/5 @ 40/50/60%',
+    '5/5/5+ @ 65/75/85% of a 90% training max',
+    '3/3/3+ @ 70/80/90% of a 90% training max',
+    '5/3/1+ @ 75/85/95% of a 90% training max',
+    '5/5/5 @ 40/50/60% of a 90% training max',
     '6 × 6 @ 70%',
     '7 × 5 @ 75%',
     '8 × 4 @ 80%',

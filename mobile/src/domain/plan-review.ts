@@ -114,3 +114,11 @@ export function planWarmUp({ base, rows }: PlanReview, setup: LiftSetup): Parsed
   const warmUp = warmUpRows(base, first.percent, setup);
   return checked(warmUp, warmUp.length > 0 ? undefined : 'Nothing lighter than the first set can be loaded');
 }
+
+/** Why the plan cannot be saved or started. */
+export function firstFault({ errors, rows }: PlanReview): string | undefined {
+  const rowFaults = rows.flatMap((row, index) =>
+    Object.values(row.errors).map((error) => `Row ${index + 1}: ${error}`),
+  );
+  return [...Object.values(errors), ...rowFaults][0];
+}

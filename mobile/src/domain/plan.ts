@@ -1,5 +1,4 @@
 /** A percentage plan for one lift. */
-import { formatEntered } from './format';
 import { maxSources, type MaxSource } from './one-rep-max';
 import type { Content, Stamped } from './stamped';
 import { loadUnits, type LoadUnit } from './units';
@@ -43,21 +42,31 @@ export function trainingMax(oneRm: number, percent = 100): number {
   return (oneRm * percent) / 100;
 }
 
+/** A row's numbers as stored, or as they are being typed. */
+type RowWords = Pick<PlanRow, 'isAmrap' | 'isWarmUp'> & Record<'sets' | 'reps' | 'percent', number | string>;
+
 /** `5`, or `5+`. */
-export function formatReps({ reps, isAmrap }: Pick<PlanRow, 'reps' | 'isAmrap'>): string {
+export function formatReps({ reps, isAmrap }: Pick<RowWords, 'reps' | 'isAmrap'>): string {
   return `${reps}${isAmrap ? '+' : ''}`;
 }
 
 /** `5 × 5 @ 80%`. */
-export function formatRow(row: PlanRow): string {
-  return `${row.sets} × ${formatReps(row)} @ ${formatEntered(row.percent)}%`;
+export function formatRow(row: RowWords): string {
+  return `${row.sets} × ${formatReps(row)} @ ${row.percent}%${row.isWarmUp ? ' warm-up' : ''}`;
 }
 
-/** The work sets on one line. */
-export function summarizeRows(rows: readonly PlanRow[]): string {
+function summarizeRows(rows: readonly PlanRow[]): string {
   const work = rows.filter(({ isWarmUp }) => !isWarmUp);
   const shown = work.length > 0 ? work : rows;
   if (shown.length === 1 || shown.some(({ sets }) => sets > 1)) return shown.map(formatRow).join(', ');
-  const percents = shown.map(({ percent }) => formatEntered(percent));
+  const percents = shown.map(({ percent }) => percent);
   return `${shown.map(formatReps).join('/')} @ ${percents.join('/')}%`;
+}
+
+/** The work sets on one line: `5/5/5+ @ 65/75/85% of a 90% training max`. */
+export function summarizePlan({
+  rows,
+  trainingMaxPercent,
+}: Pick<PlanValues, 'rows' | 'trainingMaxPercent'>): string {
+  return summarizeRows(rows) + (trainingMaxPercent ? ` of a ${trainingMaxPercent}% training max` : '');
 }

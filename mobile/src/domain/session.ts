@@ -1,8 +1,9 @@
 /** A session under way. It holds its own sets and barbell, so no later change to a plan or to equipment reaches it. */
 import { dayOf, type Day } from './day';
 import type { Barbell } from './equipment';
+import { formatCount, formatDuration, formatWeight } from './format';
 import { extraRepsLimit, loadLimit } from './limits';
-import type { PlanRow } from './plan';
+import { formatReps, type PlanRow } from './plan';
 import type { ReadyPlan } from './plan-review';
 import type { ResultValues } from './result-rules';
 import { readForm, readNumber, type ParsedForm } from './typing';
@@ -101,4 +102,21 @@ export function sessionResults(session: Session): ResultValues[] {
   return doneSets(session)
     .filter(({ reps }) => reps > 0)
     .map(({ load, reps, done }) => ({ date: done.on, load, loadUnit: session.unit, reps }));
+}
+
+/** `112.5 kg × 5+` until it is done, and then what was done. */
+export function describeSet(set: SessionSet, unit: LoadUnit): string {
+  const weight = formatWeight({ value: set.load, unit });
+  return set.reps === 0 ? `${weight}, missed` : `${weight} × ${set.done ? set.reps : formatReps(set)}`;
+}
+
+export function describeProgress(session: Session): string {
+  return `${doneSets(session).length} of ${formatCount(session.sets.length, 'set')} done`;
+}
+
+/** After an hour it is no longer a rest. */
+export function describeRest(milliseconds: number): string {
+  const seconds = Math.max(0, Math.floor(milliseconds / 1000));
+  const hours = Math.floor(seconds / 3600);
+  return hours > 0 ? `Last set ${formatCount(hours, 'hour')} ago` : `Rest ${formatDuration(seconds)}`;
 }

@@ -23,7 +23,7 @@ test('ticks survive a killed app and a night, and are logged on the day they wer
   clock.time += 20 * 3600_000;
   const { store } = await openTestStore(files.copy(), clock);
   expect(doneSets(store.read(sessionSlot)!)).toHaveLength(3);
-  expect(await logSession(store)).toEqual({ isSaved: true, isRecord: false, count: 3 });
+  expect(await logSession(store)).toEqual({ isSaved: true, isRecord: false });
   expect(store.index.log(id)?.results.slice(1)).toMatchObject(
     Array(3).fill({ date: '2025-03-06', load: 112.5, reps: 5, source: 'session' }),
   );
@@ -32,7 +32,7 @@ test('ticks survive a killed app and a night, and are logged on the day they wer
 test('a double tap logs once', async () => {
   const { store, log } = await underWay();
   const [, second] = await Promise.all([logSession(store), logSession(store)]);
-  expect([second, log().results.length]).toEqual([undefined, 4]);
+  expect([second.isSaved, log().results.length]).toEqual([false, 4]);
 });
 
 test('killed at any byte of logging, the sets end up stored exactly once', async () => {

@@ -39,9 +39,9 @@ export function endSession(store: Store): Promise<boolean> {
  * The results go in and the session goes out in one commit, so neither a second tap nor a crash can log it twice.
  * If the movement was deleted meanwhile, the results bring it back.
  */
-export async function logSession(store: Store): Promise<(ResultOutcome & { count: number }) | undefined> {
+export async function logSession(store: Store): Promise<ResultOutcome> {
   const session = store.read(sessionSlot);
-  if (!session) return undefined;
+  if (!session) return { isSaved: false, isRecord: false };
   const { movementId, movementName } = session;
   const results = sessionResults(session);
   const log = store.index.log(movementId);
@@ -53,5 +53,5 @@ export async function logSession(store: Store): Promise<(ResultOutcome & { count
     ),
     slots: [sessionSlot.set(null)],
   });
-  return { isSaved, isRecord, count: results.length };
+  return { isSaved, isRecord };
 }

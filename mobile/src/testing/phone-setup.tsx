@@ -19,7 +19,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ regionCode: 'IE' }]) }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ regionCode: 'IE', languageTag: 'en-IE', currencyCode: 'EUR' }]),
+}));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => undefined),

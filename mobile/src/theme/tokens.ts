@@ -76,14 +76,15 @@ export const size = {
   maxField: 140,
   switchThumb: 24,
   sheetGrabber: { width: 40, height: 5 },
-  sheet: { short: 420, medium: 520, tall: 640 },
+  sheet: { short: 420, medium: 520, tall: 640, full: 800 },
+  qrCode: 216,
   /** The app is one centred column in a wide browser. */
   column: 480,
 } as const;
 
 export const opacity = { pressed: 0.6, disabled: 0.4 } as const;
 
-export const duration = { sheet: 220, toast: 3000, toastWithAction: 7000 } as const;
+export const duration = { sheet: 220, doubleTap: 350, toast: 3000, toastWithAction: 7000 } as const;
 
 export const fonts = {
   heavy: 'Nunito_800ExtraBold',

@@ -7,8 +7,11 @@ import { Column, flex, Line } from '@/components/stack';
 import { Text } from '@/components/text';
 import { byUrgency, goalProgress } from '@/domain/goals';
 import { hasRecords } from '@/domain/records';
+import { hasWorkingWeights } from '@/domain/working-weight';
 import { GoalRow } from '@/screens/goals/goal-row';
 import { GoalSheet } from '@/screens/goals/goal-sheet';
+import { PlanSessionButton } from '@/screens/plan/plan-session-button';
+import { WorkingWeightsRow } from '@/screens/weights/working-weights-row';
 import type { MovementLog } from '@/store/movement-index';
 import { BestSets } from './best-sets';
 import { CompanionRow } from './companion-row';
@@ -21,7 +24,7 @@ export function Overview({ log }: { log: MovementLog }): ReactElement {
   const goals = log.goals.map((goal) => goalProgress(log, goal)).sort(byUrgency);
   const target = goals[0]?.target;
   const isLift = movement.category === 'lift';
-  const hasLoads = movement.scoring === 'load_reps';
+  const hasLoads = hasWorkingWeights(movement);
   return (
     <Column>
       <RecordPanel log={log} />
@@ -31,6 +34,7 @@ export function Overview({ log }: { log: MovementLog }): ReactElement {
         </Panel>
       )}
       <Line>
+        {hasLoads && <PlanSessionButton movementId={movement.id} />}
         {hasRecords(movement) && (
           <Button
             preset="inline"
@@ -49,7 +53,12 @@ export function Overview({ log }: { log: MovementLog }): ReactElement {
       )}
       <HistoryChart log={log} goal={target} />
       <BestSets log={log} />
-      {(isLift || hasLoads) && <Card>{isLift && <CompanionRow log={log} goal={target} />}</Card>}
+      {(isLift || hasLoads) && (
+        <Card>
+          {hasLoads && <WorkingWeightsRow movementId={movement.id} />}
+          {isLift && <CompanionRow log={log} goal={target} />}
+        </Card>
+      )}
       {log.results.length > 0 && <Section title="History" />}
     </Column>
   );

@@ -8,6 +8,8 @@ import { Text } from '@/components/text';
 import { distanceUnits, loadUnits } from '@/domain/units';
 import { useServices } from '@/hooks/use-services';
 import { useUnits } from '@/hooks/use-units';
+import { EquipmentSection } from '@/screens/equipment/equipment-section';
+import { PaidTierSection } from '@/screens/paywall/paid-tier-section';
 import { savePreference } from '@/screens/shared/feedback';
 import { ExportRow, ImportRow } from './csv-rows';
 
@@ -44,6 +46,8 @@ export function SettingsScreen(): ReactElement {
       <Section title="Default units">
         <UnitSettings />
       </Section>
+      <EquipmentSection />
+      <PaidTierSection />
       <Section title="Your data">
         <Card>
           <ImportRow />

@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import type { EquipmentByUnit } from '@/domain/equipment';
+import { useServices } from './use-services';
+
+export function useEquipment(): EquipmentByUnit {
+  return useStore(useServices().equipment);
+}

@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { ErrorText } from '@/components/error-text';
+import { NumberField } from '@/components/field';
+import { IconButton } from '@/components/icon-button';
+import { PlateSwatch } from '@/components/plate-swatch';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import { flex, Line } from '@/components/stack';
+import { Text } from '@/components/text';
+import {
+  addNewPlate,
+  MAX_PAIRS,
+  withoutSize,
+  withPairs,
+  type EquipmentDraft,
+} from '@/domain/equipment-draft';
+import { formatCount } from '@/domain/format';
+import { size } from '@/theme/tokens';
+
+interface PlateListProps {
+  draft: EquipmentDraft;
+  onChange: (changes: Partial<EquipmentDraft>) => void;
+}
+
+export function PlateList({ draft, onChange }: PlateListProps): ReactElement {
+  const { unit, plates, newPlate } = draft;
+  const [error, setError] = useState<string>();
+
+  const add = (): void => {
+    const added = addNewPlate(draft);
+    setError(added.ok ? undefined : added.error);
+    if (added.ok) onChange({ plates: added.value, newPlate: '' });
+  };
+
+  return (
+    <Section title="Plates">
+      <Card>
+        {plates.length === 0 && (
+          <Row title={`No ${unit} plates`} detail="Add a size below, or choose a preset." />
+        )}
+        {plates.map(({ weight, pairs }) => {
+          const name = `${weight} ${unit}`;
+          const setPairs = (count: number): void =>
+            onChange({ plates: count < 0 ? withoutSize(plates, weight) : withPairs(plates, weight, count) });
+          return (
+            <Line key={weight} role="group" aria-label={`${name} plates`} style={styles.row}>
+              <PlateSwatch value={weight} unit={unit} />
+              <Text preset="row" tone={pairs > 0 ? 'text' : 'quiet'} style={flex.fill}>
+                {name}
+              </Text>
+              <IconButton
+                icon={pairs > 0 ? 'minus' : 'trash'}
+                tone={pairs > 0 ? 'text' : 'danger'}
+                label={pairs > 0 ? `One pair fewer of ${name}` : `Remove ${name}`}
+                onPress={() => setPairs(pairs - 1)}
+              />
+              <Text preset="quiet" tone="text" aria-live="polite" style={styles.count}>
+                {formatCount(pairs, 'pair')}
+              </Text>
+              <IconButton
+                icon="add"
+                label={`One pair more of ${name}`}
+                isDisabled={pairs >= MAX_PAIRS}
+                onPress={() => setPairs(pairs + 1)}
+              />
+            </Line>
+          );
+        })}
+      </Card>
+      <Line>
+        <NumberField
+          isSmall
+          label="Another size"
+          suffix={unit}
+          value={newPlate}
+          isInvalid={error !== undefined}
+          onChangeText={(text) => {
+            setError(undefined);
+            onChange({ newPlate: text });
+          }}
+          onSubmitEditing={add}
+          style={flex.fill}
+        />
+        <Button preset="inline" label="Add plate" onPress={add} />
+      </Line>
+      <ErrorText>{error}</ErrorText>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: size.row },
+  count: { minWidth: size.button, textAlign: 'center' },
+});

@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { ask } from '@/components/dialog';
+import { ErrorText } from '@/components/error-text';
+import { IconButton } from '@/components/icon-button';
+import { LoadUnitPicker } from '@/components/load-unit-picker';
+import { showOverlay } from '@/components/overlay';
+import { Row } from '@/components/row';
+import { goBack, Screen } from '@/components/screen';
+import { flex, Line } from '@/components/stack';
+import { notify } from '@/components/toast';
+import { useLeaveGuard } from '@/components/use-leave-guard';
+import { liftSetup } from '@/domain/equipment';
+import { newMaxDraft } from '@/domain/one-rep-max';
+import { draftOfPlan, newPlanDraft, type PlanDraft } from '@/domain/plan-draft';
+import { firstFault, reviewPlan, type ReadyPlan } from '@/domain/plan-review';
+import { hasWorkingWeights } from '@/domain/working-weight';
+import { useAccess } from '@/hooks/use-access';
+import { useEquipment } from '@/hooks/use-equipment';
+import { useServices } from '@/hooks/use-services';
+import { useUnits } from '@/hooks/use-units';
+import { Paywall } from '@/screens/paywall/paywall';
+import { MovementPicker } from '@/screens/shared/movement-picker';
+import { savePlan, type PlanTarget } from '@/store/plan-actions';
+import { LockedPlan } from './locked-plan';
+import { PlanMax } from './plan-max';
+import { askForPlanName } from './plan-prompts';
+import { PlanRows } from './plan-rows';
+import { useStartSession } from './use-start-session';
+
+export function PlanForm({
+  log,
+  plan,
+  onChangeLift,
+}: PlanTarget & { onChangeLift: (id: string) => void }): ReactElement {
+  const { store } = useServices();
+  const { isPaid } = useAccess();
+  const preferred = useUnits().load;
+  const [opened] = useState(() => ({
+    liftId: log.movement.id,
+    draft: plan ? draftOfPlan(plan) : newPlanDraft(log.bests, preferred),
+  }));
+  const [draft, setDraft] = useState(opened.draft);
+  const [hasTried, setHasTried] = useState(false);
+  const { unit } = draft.max;
+  const setup = liftSetup(log.movement, useEquipment()[unit]);
+  const leave = useLeaveGuard(JSON.stringify({ liftId: log.movement.id, draft }) !== JSON.stringify(opened));
+  const start = useStartSession(() => leave(() => router.replace('/session')));
+
+  // The gate is inside the form, so that a subscription that ends mid-edit takes nothing typed with it.
+  if (!isPaid) return plan ? <LockedPlan plan={plan} movement={log.movement} /> : <Paywall />;
+
+  const review = reviewPlan(draft, setup);
+  const change = (changes: Partial<PlanDraft>): void => setDraft((current) => ({ ...current, ...changes }));
+  const whenReady = (task: (ready: ReadyPlan) => void) => () =>
+    review.ready ? task(review.ready) : setHasTried(true);
+
+  const save = ({ values }: ReadyPlan): void =>
+    leave(() => {
+      void savePlan(store, { log, plan }, values).then((isSaved) => isSaved && notify('Saved in Plans'));
+      goBack('/plans');
+    });
+
+  const changeLift = (movementId: string): void => {
+    const lift = store.index.log(movementId);
+    if (!lift || lift === log) return;
+    change({ max: newMaxDraft(lift.bests, unit) });
+    onChangeLift(movementId);
+  };
+
+  const showMenu = (): void =>
+    ask({
+      title: draft.name || 'Plan Session',
+      choices: [
+        {
+          label: draft.name ? 'Rename' : 'Name this plan',
+          onPress: () => askForPlanName(draft.name, (name = '') => change({ name })),
+        },
+        { label: 'Equipment', onPress: () => router.navigate({ pathname: '/equipment', params: { unit } }) },
+        { label: 'Plate calculator', onPress: () => router.navigate('/calculator') },
+      ],
+    });
+
+  return (
+    <Screen
+      title="Plan Session"
+      parent="/plans"
+      actions={<IconButton icon="more" label="More" onPress={showMenu} />}
+      footer={
+        <>
+          <ErrorText>{hasTried ? firstFault(review) : undefined}</ErrorText>
+          <Line>
+            <Button preset="secondary" label="Save" onPress={whenReady(save)} style={flex.grow} />
+            <Button
+              label="Start"
+              onPress={whenReady((ready) => start({ log, plan }, ready))}
+              style={flex.wide}
+            />
+          </Line>
+        </>
+      }
+    >
+      <Line>
+        <View style={flex.fill}>
+          <Card>
+            <Row
+              title={log.movement.name}
+              icon="forward"
+              onPress={() => showOverlay(<MovementPicker accepts={hasWorkingWeights} onPick={changeLift} />)}
+            />
+          </Card>
+        </View>
+        <LoadUnitPicker value={unit} onChange={(chosen) => change({ max: { ...draft.max, unit: chosen } })} />
+      </Line>
+      <PlanMax log={log} draft={draft} review={review} setup={setup} onChange={change} />
+      <PlanRows draft={draft} review={review} setup={setup} onChange={setDraft} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { CardList } from '@/components/card-list';
+import { EmptyState } from '@/components/empty-state';
+import { IconButton } from '@/components/icon-button';
+import { showOverlay } from '@/components/overlay';
+import { Screen } from '@/components/screen';
+import { isKnownPlan } from '@/domain/plan';
+import { hasWorkingWeights } from '@/domain/working-weight';
+import { useAccess } from '@/hooks/use-access';
+import { useSession } from '@/hooks/use-session';
+import { useStored } from '@/hooks/use-stored';
+import { planSessionFor } from '@/screens/plan/plan-session-button';
+import { MovementPicker } from '@/screens/shared/movement-picker';
+import { SavedPlan } from './saved-plan';
+import { SessionCard } from './session-card';
+
+const newPlan = (): void =>
+  showOverlay(<MovementPicker accepts={hasWorkingWeights} onPick={planSessionFor} />);
+
+export function PlansScreen(): ReactElement {
+  const { isPaid } = useAccess();
+  const session = useSession();
+  const plans = useStored(({ index }) => index.logsWith('plan')).flatMap((log) =>
+    log.plans
+      .filter(isKnownPlan)
+      .reverse()
+      .map((plan) => ({ log, plan })),
+  );
+  return (
+    <Screen
+      title="Plans"
+      isTab
+      hasList
+      actions={<IconButton icon="add" label="New plan" onPress={newPlan} />}
+    >
+      <CardList
+        items={plans}
+        keyOf={({ plan }) => plan.id}
+        renderRow={(item) => <SavedPlan {...item} />}
+        header={session && <SessionCard session={session} />}
+        empty={
+          <EmptyState
+            title="No saved plans"
+            detail="A plan turns a one-rep max into sets, weights and plates."
+          >
+            <Button label="Plan Session" icon={isPaid ? undefined : 'lock'} onPress={newPlan} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/button';
+import { ask } from '@/components/dialog';
+import { IconButton } from '@/components/icon-button';
+import { Column, flex, Line } from '@/components/stack';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { liftSetup } from '@/domain/equipment';
+import { describeMax, movedMax } from '@/domain/one-rep-max';
+import { summarizePlan } from '@/domain/plan';
+import { draftOfPlan } from '@/domain/plan-draft';
+import { reviewPlan } from '@/domain/plan-review';
+import { convertLoad } from '@/domain/units';
+import { useAccess } from '@/hooks/use-access';
+import { useEquipment } from '@/hooks/use-equipment';
+import { useServices } from '@/hooks/use-services';
+import { askForPlanName } from '@/screens/plan/plan-prompts';
+import { useStartSession } from '@/screens/plan/use-start-session';
+import { deleteAndOfferUndo } from '@/screens/shared/feedback';
+import { duplicatePlan, updatePlan, type PlanTarget } from '@/store/plan-actions';
+import { space } from '@/theme/tokens';
+
+export function SavedPlan({ log, plan }: Required<PlanTarget>): ReactElement {
+  const { store } = useServices();
+  const { isPaid } = useAccess();
+  const { oneRmSource, oneRm, unit } = plan;
+  const setup = liftSetup(log.movement, useEquipment()[unit]);
+  const startSession = useStartSession(() => router.navigate('/session'));
+  const draft = draftOfPlan(plan);
+  const moved = isPaid ? movedMax(draft.max, log.bests) : undefined;
+  const title = [log.movement.name, plan.name].filter(Boolean).join(', ');
+
+  const open = (): void => router.navigate({ pathname: '/plan', params: { planId: plan.id } });
+  const start = (): void => {
+    const { ready } = reviewPlan(draft, setup);
+    if (ready) startSession({ log, plan }, ready);
+    // The form says what is wrong with it.
+    else open();
+  };
+  const showMenu = (): void =>
+    ask({
+      title,
+      choices: [
+        {
+          label: 'Rename',
+          onPress: () => askForPlanName(draft.name, (name) => void updatePlan(store, plan, { name })),
+        },
+        {
+          label: 'Duplicate',
+          onPress: () => (isPaid ? void duplicatePlan(store, plan) : router.navigate('/paywall')),
+        },
+        {
+          label: 'Delete',
+          isDestructive: true,
+          onPress: () => void deleteAndOfferUndo(store, plan, 'Plan deleted'),
+        },
+      ],
+    });
+
+  return (
+    <Column role="group" aria-label={title} gap="tight" style={styles.item}>
+      <Touchable onPress={open}>
+        <Text preset="row">{title}</Text>
+        <Text preset="quiet">{summarizePlan(plan)}</Text>
+      </Touchable>
+      <Line>
+        <Text preset="quiet" tone="text" style={flex.fill}>
+          {describeMax(oneRmSource, { value: oneRm, unit })}
+        </Text>
+        <Button preset="chip" label="Start" icon={isPaid ? undefined : 'lock'} onPress={start} />
+        <IconButton icon="more" label={`More for ${title}`} onPress={showMenu} />
+      </Line>
+      {moved && (
+        <Button
+          preset="chip"
+          tone="action"
+          label={`Update to ${describeMax(oneRmSource, moved, unit)}`}
+          onPress={() => void updatePlan(store, plan, { oneRm: convertLoad(moved.value, moved.unit, unit) })}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingVertical: space.inline },
+});

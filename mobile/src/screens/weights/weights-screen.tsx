@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { NumberField } from '@/components/field';
+import { LoadUnitPicker } from '@/components/load-unit-picker';
+import { MaxPicker } from '@/components/max-picker';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { flex, Line } from '@/components/stack';
+import { Text } from '@/components/text';
+import { liftSetup } from '@/domain/equipment';
+import { describeMax, newMaxDraft, readMax } from '@/domain/one-rep-max';
+import { readNumber } from '@/domain/typing';
+import { hasWorkingWeights, percentLimit, TABLE_PERCENTS } from '@/domain/working-weight';
+import { useAccess } from '@/hooks/use-access';
+import { useEquipment } from '@/hooks/use-equipment';
+import { useUnits } from '@/hooks/use-units';
+import { LiftBarChip } from '@/screens/equipment/lift-bar';
+import { NotFoundScreen } from '@/screens/shared/not-found-screen';
+import { movementPath } from '@/screens/shared/open-movement';
+import { WithMovement } from '@/screens/shared/with-movement';
+import type { MovementLog } from '@/store/movement-index';
+import { PercentRow } from './percent-row';
+
+function WorkingWeights({ log: { movement, bests } }: { log: MovementLog }): ReactElement {
+  const { isPaid } = useAccess();
+  const preferred = useUnits().load;
+  const [draft, setDraft] = useState(() => newMaxDraft(bests, preferred));
+  const [typedPercent, setTypedPercent] = useState('');
+  const { source, unit } = draft;
+  const setup = liftSetup(movement, useEquipment()[unit]);
+  const max = readMax(draft);
+  const percent = typedPercent.trim() === '' ? undefined : readNumber(typedPercent, percentLimit);
+
+  return (
+    <Screen title="Working weights" parent={movementPath(movement.id)}>
+      <Line>
+        <Text preset="value" style={flex.fill}>
+          {movement.name}
+        </Text>
+        <LoadUnitPicker value={unit} onChange={(chosen) => setDraft({ ...draft, unit: chosen })} />
+      </Line>
+      <MaxPicker
+        draft={draft}
+        bests={bests}
+        onChange={setDraft}
+        error={max.ok || draft.typed === '' ? undefined : max.error}
+      >
+        <LiftBarChip movement={movement} setup={setup} />
+        {!isPaid && setup.barbell && (
+          <Button preset="chip" icon="lock" label="Show plates" onPress={() => router.navigate('/paywall')} />
+        )}
+      </MaxPicker>
+      {max.ok ? (
+        <>
+          <NumberField
+            isSmall
+            label="Percent"
+            suffix="%"
+            placeholder="Any"
+            value={typedPercent}
+            error={percent?.ok === false ? percent.error : undefined}
+            onChangeText={setTypedPercent}
+          />
+          {percent?.ok && (
+            <Card>
+              <PercentRow percent={percent.value} max={max.value} setup={setup} showsPlates={isPaid} />
+            </Card>
+          )}
+          <Section title={`From ${describeMax(source, { value: max.value, unit })}`}>
+            <Card>
+              {TABLE_PERCENTS.map((each) => (
+                <PercentRow key={each} percent={each} max={max.value} setup={setup} showsPlates={isPaid} />
+              ))}
+            </Card>
+          </Section>
+        </>
+      ) : (
+        draft.typed === '' && <Text preset="quiet">Enter the one-rep max to see its working weights.</Text>
+      )}
+    </Screen>
+  );
+}
+
+function IfLift({ log }: { log: MovementLog }): ReactElement {
+  return hasWorkingWeights(log.movement) ? <WorkingWeights log={log} /> : <NotFoundScreen />;
+}
+
+export function WeightsScreen(): ReactElement {
+  return <WithMovement screen={IfLift} />;
+}
