@@ -3,18 +3,24 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { defaultEquipment, type EquipmentByUnit } from '@/domain/equipment';
+import { AppState } from 'react-native';
 import type { Units } from '@/domain/units';
+import { cipher } from '@/platform/cipher';
 import { newId } from '@/platform/ids';
 import { regionalUnits } from '@/platform/region';
 import { openStoreFiles } from '@/platform/store-files';
 import { createLocalBilling } from '@/purchases/local-billing';
 import { PaidTier } from '@/purchases/paid-tier';
+import { defaultSyncAddress } from '@/platform/sync-address';
+import { syncSecret } from '@/platform/sync-secret';
 import { systemClock } from '@/store/clock';
 import { loadPreference, type Preference } from '@/store/preferences';
 import { Store } from '@/store/store';
+import { Sync } from '@/sync/sync';
 
 export interface Services {
   store: Store;
+  sync: Sync;
   units: Preference<Units>;
   equipment: Preference<EquipmentByUnit>;
   paidTier: PaidTier;
@@ -27,9 +33,32 @@ export interface LaunchOptions {
   onTakenOver: () => void;
 }
 
+async function startSync(store: Store, takenOver: AbortSignal): Promise<Sync> {
+  const [isOn, chosenAddress] = await Promise.all([
+    loadPreference(AsyncStorage, 'sync-on', false),
+    loadPreference<string | null>(AsyncStorage, 'sync-address', null),
+  ]);
+  const sync = new Sync({
+    store,
+    cipher,
+    isOn,
+    chosenAddress,
+    takenOver,
+    secret: syncSecret,
+    fetch: (url, init) => fetch(url, init),
+    defaultAddress: defaultSyncAddress(),
+    loadEngine: () => import('@/sync/engine'),
+  });
+  AppState.addEventListener('change', (state) => sync.onAppState(state === 'active'));
+  void sync.syncNow();
+  return sync;
+}
+
 export async function createServices({ acceptsLoss, onTakenOver }: LaunchOptions): Promise<Services> {
+  const takeover = new AbortController();
+  takeover.signal.addEventListener('abort', onTakenOver);
   const [files, units, equipment] = await Promise.all([
-    openStoreFiles(onTakenOver),
+    openStoreFiles(() => takeover.abort()),
     loadPreference(AsyncStorage, 'units', regionalUnits()),
     loadPreference(AsyncStorage, 'equipment', defaultEquipment),
   ]);
@@ -37,5 +66,5 @@ export async function createServices({ acceptsLoss, onTakenOver }: LaunchOptions
   const paidTier = new PaidTier(store, createLocalBilling(store, getLocales()[0]));
   void paidTier.check();
   AppState.addEventListener('change', (state) => void (state === 'active' && paidTier.check()));
-  return { store, units, equipment, paidTier };
+  return { store, sync: await startSync(store, takeover.signal), units, equipment, paidTier };
 }

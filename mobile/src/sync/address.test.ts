@@ -15,8 +15,8 @@ test.each([
   ['nas.local:8787', 'http://nas.local:8787'],
   ['https://192.168.1.20', 'https://192.168.1.20'],
 ])('%j is %s, and reads back from how it is shown', (typed, address) => {
-  expect(parseAddress(typed)).toEqual({ address });
-  expect(parseAddress(formatAddress(address))).toEqual({ address });
+  expect(parseAddress(typed)).toEqual({ ok: true, value: address });
+  expect(parseAddress(formatAddress(address))).toEqual({ ok: true, value: address });
 });
 
 test.each([
@@ -29,7 +29,7 @@ test.each([
   'http://[2001:db8::1]',
   'http://[fd::1]',
 ])('plain HTTP to %s is refused', (typed) => {
-  expect(parseAddress(typed)).toEqual({ problem: expect.stringContaining('Use https://') });
+  expect(parseAddress(typed)).toEqual({ ok: false, error: expect.stringContaining('Use https://') });
 });
 
 test.each([
@@ -42,14 +42,14 @@ test.each([
   'example.org/?token=1',
   'example.org/#x',
 ])('%j is not an address', (typed) => {
-  expect(parseAddress(typed)).toHaveProperty('problem');
+  expect(parseAddress(typed)).toHaveProperty('ok', false);
 });
 
 test('any text gives a problem, or an address that parses to itself', () => {
   fc.assert(
     fc.property(fc.oneof(fc.string(), fc.webUrl(), fc.domain()), (typed) => {
       const parsed = parseAddress(typed);
-      expect('address' in parsed ? parseAddress(parsed.address) : parsed).toEqual(parsed);
+      expect(parsed.ok ? parseAddress(parsed.value) : parsed).toEqual(parsed);
     }),
     { seed: 1, numRuns: 500 },
   );

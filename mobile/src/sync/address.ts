@@ -1,6 +1,5 @@
 /** Which server addresses the app will talk to. */
-
-export type ParsedAddress = { address: string } | { problem: string };
+import type { Parsed } from '@/domain/typing';
 
 const loopbackHost = /^((.+\.)?localhost|127(\.\d+){3}|\[::1\])$/;
 const privateHost =
@@ -17,22 +16,22 @@ function urlOf(text: string): URL | undefined {
 }
 
 /** Typed with no scheme, an address gets HTTPS, or HTTP where it is on this network. */
-export function parseAddress(typed: string): ParsedAddress {
+export function parseAddress(typed: string): Parsed<string> {
   const text = typed.trim();
-  if (!text) return { problem: 'Enter the address of your sync server.' };
+  if (!text) return { ok: false, error: 'Enter the address of your sync server.' };
 
   const bare = text.includes('://') ? undefined : urlOf(`http://${text}`);
   const url = urlOf(bare ? `${isNearby(bare) ? 'http' : 'https'}://${text}` : text);
   if (!url || /\s/.test(text) || !['http:', 'https:'].includes(url.protocol)) {
-    return { problem: 'Enter an address such as sync.example.org.' };
+    return { ok: false, error: 'Enter an address such as sync.example.org.' };
   }
   if (url.username || url.password || url.search || url.hash) {
-    return { problem: 'Leave out any user name, and anything after ? or #.' };
+    return { ok: false, error: 'Leave out any user name, and anything after ? or #.' };
   }
   if (url.protocol === 'http:' && !isNearby(url)) {
-    return { problem: 'Use https://. Plain HTTP is allowed only on your own network.' };
+    return { ok: false, error: 'Use https://. Plain HTTP is allowed only on your own network.' };
   }
-  return { address: url.origin + url.pathname.replace(/\/+$/, '') };
+  return { ok: true, value: url.origin + url.pathname.replace(/\/+$/, '') };
 }
 
 /** An address that means another machine on every device. */
@@ -42,6 +41,5 @@ export function isLoopback(address: string): boolean {
 
 /** HTTPS goes without saying. */
 export function formatAddress(address: string): string {
-  const short = address.replace(/^https:\/\//, '');
-  return isNearby(new URL(address)) ? address : short;
+  return isNearby(new URL(address)) ? address : address.replace('https://', '');
 }

@@ -1,11 +1,11 @@
 import { hkdfSync } from 'node:crypto';
 import { openBatch, sealBatch } from './batch';
-import { parseCode } from './code';
+import { bytesOf } from './code';
 import firstFormat from './fixtures/format-1.json';
 import { proofOf, sealingKeyOf } from './keys';
 import { nodeCipher } from './testing/node-cipher';
 
-const { code } = parseCode(firstFormat.words) as { code: string };
+const code = firstFormat.words;
 const importKey = () => nodeCipher().importKey(sealingKeyOf(code));
 
 // Cloud copies like this one exist. If the test fails, mend the code: the fixture is never written again.
@@ -16,7 +16,7 @@ test('a cloud copy made by version 1.0 is found and opened', async () => {
 
 test("keys are HKDF-SHA-256 as documented, by Node's own", () => {
   const derive = (info: string) =>
-    Buffer.from(hkdfSync('sha256', Buffer.from(code, 'hex'), 'lifting-records-sync', info, 32));
+    Buffer.from(hkdfSync('sha256', bytesOf(code), 'lifting-records-sync', info, 32));
   expect(Buffer.from(sealingKeyOf(code))).toEqual(derive('key'));
   expect(proofOf(code, 'a')).toBe(derive('proof:a').toString('hex'));
   expect(proofOf(code, 'b')).not.toBe(proofOf(code, 'a'));

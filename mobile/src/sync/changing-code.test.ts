@@ -12,7 +12,7 @@ async function pairWithUnseenResult() {
 
 test('the new code opens everything, the old one nothing, and other devices are locked out', async () => {
   const { launch, restore, phone, tablet, squatId } = await pairWithUnseenResult();
-  const oldCode = phone.sync.code!;
+  const oldCode = phone.status.code!;
   await phone.sync.changeCode();
   await syncAll(phone, tablet);
 
@@ -47,7 +47,7 @@ test.each(['write', 'request'])(
     let steps = 1;
     for (; wasKilled; steps += 1) {
       const { server, wire, restore, phone, squatId } = await pairWithUnseenResult();
-      const oldCode = phone.sync.code!;
+      const oldCode = phone.status.code!;
       let requestsLeft = steps;
       wire.intercept = (_, forward) => {
         if (step === 'request' && --requestsLeft === 0) phone.writesLeft = 0;
@@ -60,13 +60,13 @@ test.each(['write', 'request'])(
       wire.intercept = undefined;
 
       const isOldErased = [...server.snapshot().values()].some(({ erased }) => erased);
-      expect(loadsOf(await restore(isOldErased ? phone.sync.code : oldCode), squatId)).toEqual([100, 110]);
+      expect(loadsOf(await restore(isOldErased ? phone.status.code : oldCode), squatId)).toEqual([100, 110]);
 
       const resumed = await phone.relaunch();
       await resumed.sync.syncNow();
       expect(resumed.status).toMatchObject({ activity: { phase: 'idle' }, isChangingCode: false });
       expect([...server.snapshot().values()].map(({ erased }) => erased)).toEqual([true, false]);
-      expect(recordsOf(await restore(resumed.sync.code))).toEqual(recordsOf(resumed));
+      expect(recordsOf(await restore(resumed.status.code))).toEqual(recordsOf(resumed));
       expect(loadsOf(resumed, squatId)).toEqual([100, 110]);
     }
     expect(steps).toBeGreaterThan(6);
@@ -91,7 +91,7 @@ test('a store damaged in the middle of the change reads the old vault again befo
   const damaged = await phone.relaunch(storage);
   expect(loadsOf(damaged, squatId)).toEqual([100]);
   await damaged.sync.syncNow();
-  expect(loadsOf(await restore(damaged.sync.code), squatId)).toEqual([100, 110]);
+  expect(loadsOf(await restore(damaged.status.code), squatId)).toEqual([100, 110]);
 });
 
 test('erasing in the middle of the change erases both vaults', async () => {

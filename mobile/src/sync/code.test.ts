@@ -1,32 +1,34 @@
 import fc from 'fast-check';
-import { parseCode, wordsOf } from './code';
+import { bytesOf, newCode, parseCode } from './code';
 import { readInvitation, writeInvitation } from './invitation';
+import { nodeCipher } from './testing/node-cipher';
 
 // The second test vector of BIP-39.
-const code = '7f'.repeat(16);
+const bytes = new Uint8Array(16).fill(0x7f);
 const phrase = 'legal winner thank year wave sausage worth useful legal winner thank yellow';
 
 test('a code is twelve BIP-39 words', () => {
-  expect(wordsOf(code).join(' ')).toBe(phrase);
+  expect(newCode(nodeCipher(() => bytes))).toBe(phrase);
+  expect(bytesOf(phrase)).toEqual(bytes);
 });
 
 test('any code reads back, whatever its case and spacing', () => {
   const codes = fc
     .uint8Array({ minLength: 16, maxLength: 16 })
-    .map((bytes) => Buffer.from(bytes).toString('hex'));
+    .map((bytes) => newCode(nodeCipher(() => bytes)));
   const gaps = fc.constantFrom(' ', '   ', '\n', '\t', ', ', '\u00a0', '-');
   fc.assert(
     fc.property(codes, gaps, fc.boolean(), (code, gap, isUpper) => {
-      const typed = ` ${wordsOf(code).join(gap)}\n`;
-      expect(parseCode(isUpper ? typed.toUpperCase() : typed)).toEqual({ code });
+      const typed = ` ${code.replaceAll(' ', gap)}\n`;
+      expect(parseCode(isUpper ? typed.toUpperCase() : typed)).toEqual({ ok: true, value: code });
     }),
     { seed: 1 },
   );
 });
 
 test('a numbered list reads as its words', () => {
-  const list = wordsOf(code).map((word, index) => `${index + 1}. ${word}`);
-  expect(parseCode(list.join('\n'))).toEqual({ code });
+  const list = phrase.split(' ').map((word, index) => `${index + 1}. ${word}`);
+  expect(parseCode(list.join('\n'))).toEqual({ ok: true, value: phrase });
 });
 
 test.each([
@@ -43,19 +45,19 @@ test.each([
     'These words do not make a sync code. Check each one, and their order.',
   ],
   ['x'.repeat(100_000), `Word 1, “${'x'.repeat(20)}”, is not a sync code word.`],
-])('a slip is named: %#', (typed, problem) => {
-  expect(parseCode(typed)).toEqual({ problem });
+])('a slip is named: %#', (typed, error) => {
+  expect(parseCode(typed)).toEqual({ ok: false, error });
 });
 
 describe('the QR code', () => {
   test('carries the words and the address, and is no web address', () => {
-    const text = writeInvitation(wordsOf(code), 'https://sync.example.org');
+    const text = writeInvitation(phrase, 'https://sync.example.org');
     expect(readInvitation(text)).toEqual({ syncCode: phrase, server: 'https://sync.example.org' });
     expect(URL.canParse(text)).toBe(false);
   });
 
   test('leaves out an address that would mean the scanning phone itself', () => {
-    expect(readInvitation(writeInvitation(wordsOf(code), 'http://localhost:8787'))).toEqual({
+    expect(readInvitation(writeInvitation(phrase, 'http://localhost:8787'))).toEqual({
       syncCode: phrase,
     });
   });

@@ -1,11 +1,11 @@
 /** The sync code as people handle it: twelve BIP-39 words, whose checksum catches most slips. */
-import { fromHex, toHex } from '@exodus/bytes/hex.js';
 import { entropyToMnemonic, mnemonicToEntropy, validateMnemonic } from '@scure/bip39';
 import { wordlist } from '@scure/bip39/wordlists/english.js';
 import { formatCount } from '@/domain/format';
+import type { Parsed } from '@/domain/typing';
 import type { Cipher } from './parts';
 
-/** 128 bits in hex. */
+/** 128 bits, as words in lower case with one space between. */
 export type Code = string;
 
 const WORD_COUNT = 12;
@@ -14,11 +14,11 @@ const DISTINCT_LETTERS = 4;
 const LONGEST_QUOTE = 20;
 
 export function newCode(cipher: Cipher): Code {
-  return toHex(cipher.randomBytes(16));
+  return entropyToMnemonic(cipher.randomBytes(16), wordlist);
 }
 
-export function wordsOf(code: Code): string[] {
-  return entropyToMnemonic(fromHex(code), wordlist).split(' ');
+export function bytesOf(code: Code): Uint8Array {
+  return mnemonicToEntropy(code, wordlist);
 }
 
 function describeMistyped(word: string, index: number): string {
@@ -29,21 +29,24 @@ function describeMistyped(word: string, index: number): string {
 }
 
 /** Forgives case, spacing, commas and the numbers of a copied list. */
-export function parseCode(typed: string): { code: Code } | { problem: string } {
+export function parseCode(typed: string): Parsed<Code> {
   const words = typed
     .toLowerCase()
     .split(/[\s\d.,;:()"“”\u200b-]+/)
     .filter(Boolean);
-  if (words.length === 0) return { problem: `Enter the ${WORD_COUNT} words of your sync code.` };
+  if (words.length === 0) return { ok: false, error: `Enter the ${WORD_COUNT} words of your sync code.` };
 
   const mistyped = words.slice(0, WORD_COUNT).findIndex((word) => !wordlist.includes(word));
-  if (mistyped !== -1) return { problem: describeMistyped(words[mistyped] ?? '', mistyped) };
+  if (mistyped !== -1) return { ok: false, error: describeMistyped(words[mistyped] ?? '', mistyped) };
   if (words.length !== WORD_COUNT) {
-    return { problem: `A sync code has ${WORD_COUNT} words. This has ${formatCount(words.length, 'word')}.` };
+    return {
+      ok: false,
+      error: `A sync code has ${WORD_COUNT} words. This has ${formatCount(words.length, 'word')}.`,
+    };
   }
   const phrase = words.join(' ');
   if (!validateMnemonic(phrase, wordlist)) {
-    return { problem: 'These words do not make a sync code. Check each one, and their order.' };
+    return { ok: false, error: 'These words do not make a sync code. Check each one, and their order.' };
   }
-  return { code: toHex(mnemonicToEntropy(phrase, wordlist)) };
+  return { ok: true, value: phrase };
 }

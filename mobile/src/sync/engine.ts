@@ -1,8 +1,8 @@
 /** Everything sync does with a code or a server. Loaded only once sync is on. Its calls must not overlap. */
 import type { Store } from '@/store/store';
-import { newCode, type Code } from './code';
+import { newCode, parseCode } from './code';
 import { Exchange } from './exchange';
-import { isFailure } from './failure';
+import { isFailure, SyncError } from './failure';
 import { fetchServerId } from './http';
 import type { Link, VaultAccess } from './link';
 import type { Cipher, Network } from './parts';
@@ -41,7 +41,10 @@ export class Engine {
   }
 
   /** Nothing is saved unless the server has a vault for this code. */
-  async join(network: Network, address: string, code: Code): Promise<void> {
+  async join(network: Network, address: string, typedCode: string): Promise<void> {
+    const parsed = parseCode(typedCode);
+    if (!parsed.ok) throw new SyncError({ kind: 'mistyped_code', message: parsed.error });
+    const code = parsed.value;
     const serverId = await fetchServerId(network, address);
     const vault = await withNewToken(network, { id: this.store.newId(), code, address, serverId });
     await this.link.save({ vault });

@@ -19,6 +19,7 @@ type PlainKind =
 export type Failure =
   | { kind: PlainKind }
   | { kind: 'rate_limited'; retryAfterMs: number }
+  | { kind: 'mistyped_code'; message: string }
   /** The device's own, such as a keychain that cannot be read. */
   | { kind: 'device'; message: string };
 

@@ -1,20 +1,22 @@
 /** What the QR code holds. It is no link, so a camera app has nowhere to send it. */
-import * as z from 'zod/mini';
 import { isLoopback } from './address';
-
-const invitationSchema = z.object({ syncCode: z.string(), server: z.optional(z.string()) });
+import type { Code } from './code';
 
 /** As if typed: the form that it fills checks both. */
-export type Invitation = z.infer<typeof invitationSchema>;
+export interface Invitation {
+  syncCode: string;
+  server?: string;
+}
 
-export function writeInvitation(words: readonly string[], address: string): string {
-  const server = isLoopback(address) ? undefined : address;
-  return JSON.stringify({ syncCode: words.join(' '), server } satisfies Invitation);
+export function writeInvitation(syncCode: Code, address: string): string {
+  return JSON.stringify({ syncCode, server: isLoopback(address) ? undefined : address } satisfies Invitation);
 }
 
 export function readInvitation(scanned: string): Invitation | undefined {
   try {
-    return invitationSchema.parse(JSON.parse(scanned));
+    const { syncCode, server } = JSON.parse(scanned) as Record<string, unknown>;
+    if (typeof syncCode !== 'string') return undefined;
+    return { syncCode, server: typeof server === 'string' ? server : undefined };
   } catch {
     return undefined;
   }

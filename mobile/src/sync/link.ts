@@ -36,5 +36,8 @@ export interface Bookmark {
 
 export const bookmarkSlot = defineSlot<Bookmark>('sync');
 
+/** Set for a new code, until it has been shown. */
+export const unseenCodeSlot = defineSlot<true>('sync-code-unseen');
+
 /** Set when another device erased the cloud copy, until the user has seen why sync is off. */
 export const erasedSlot = defineSlot<true>('sync-erased');

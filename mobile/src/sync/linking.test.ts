@@ -29,23 +29,25 @@ describe('turning sync on', () => {
     expect((await startBackup(device)).state).toBe('unreachable');
     const relaunched = await device.relaunch();
     await relaunched.sync.syncNow();
-    expect(recordsOf(await restore(device.sync.code))).toEqual(recordsOf(device));
+    expect(recordsOf(await restore(device.status.code))).toEqual(recordsOf(device));
   });
 
   test('twice keeps the first code', async () => {
     const { phone } = await pair();
-    const { code } = phone.sync;
-    expect((await startBackup(phone)).sync.code).toBe(code);
+    const { code } = phone.status;
+    expect((await startBackup(phone)).status.code).toBe(code);
   });
 });
 
 describe('joining', () => {
   test('with a wrong code opens no empty vault, and leaves the code in use alone', async () => {
     const { server, phone } = await pair();
-    const { code } = phone.sync;
-    expect(await phone.sync.join('0'.repeat(32), ADDRESS)).toEqual({ kind: 'unknown_vault' });
+    const { code } = phone.status;
+    expect(await phone.sync.join(`${'abandon '.repeat(11)}about`, ADDRESS)).toEqual({
+      kind: 'unknown_vault',
+    });
     expect(server.snapshot().size).toBe(1);
-    expect(phone.sync.code).toBe(code);
+    expect(phone.status.code).toBe(code);
   });
 
   test('brings two logs together, wherever a kill falls between the secret and the store', async () => {
@@ -55,12 +57,12 @@ describe('joining', () => {
       const deadliftId = addMovement(other.store, 'Deadlift');
       await startBackup(other);
       other.writesLeft = writes;
-      await other.sync.join(phone.sync.code!, ADDRESS);
+      await other.sync.join(phone.status.code!, ADDRESS);
       await other.sync.syncNow();
 
       const relaunched = await other.relaunch();
       await relaunched.sync.syncNow();
-      expect(relaunched.sync.code === phone.sync.code).toBe(writes > 0);
+      expect(relaunched.status.code === phone.status.code).toBe(writes > 0);
       if (writes === 0) continue;
       await phone.sync.syncNow();
       expect(recordsOf(phone)).toHaveProperty([deadliftId]);
@@ -79,7 +81,7 @@ describe('storage that comes back in part', () => {
     expect(restored.status.activity).toEqual({ phase: 'needs-code', isCodeLost: true });
     expect(restored.requests).toEqual([]);
 
-    await joinWith(restored, tablet.sync.code!);
+    await joinWith(restored, tablet.status.code!);
     await tablet.sync.syncNow();
     expect(loadsOf(tablet, squatId)).toEqual([100, 110]);
     expect(server.snapshot().size).toBe(1);
@@ -126,7 +128,7 @@ describe('erasing the cloud copy', () => {
 
     expect([...server.snapshot().values()]).toMatchObject([{ erased: true, batches: [] }]);
     for (const device of [phone, tablet]) {
-      expect(device.status).toMatchObject({ activity: { phase: 'off' }, hasCode: false });
+      expect(device.status).toMatchObject({ activity: { phase: 'off' }, code: undefined });
       expect(device.storage.keychain.size).toBe(0);
       expect(loadsOf(device, squatId)).toEqual([100, 110]);
     }
@@ -138,7 +140,7 @@ describe('erasing the cloud copy', () => {
     const { phone } = await pair();
     phone.isOffline = true;
     expect(await phone.sync.erase()).toEqual({ kind: 'unreachable' });
-    expect(phone.status.hasCode).toBe(true);
+    expect(phone.status.code).toBeDefined();
   });
 
   test('and starting again uploads the whole log', async () => {

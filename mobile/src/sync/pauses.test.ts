@@ -165,7 +165,10 @@ describe('a server that has less than it had', () => {
         ? Response.json({ serverId: 'other' })
         : Response.json({ error: 'erased', message: '' }, { status: 410 });
     await phone.sync.syncNow();
-    expect(phone.status).toMatchObject({ hasCode: true, activity: { failure: { kind: 'other_server' } } });
+    expect(phone.status).toMatchObject({
+      code: expect.any(String),
+      activity: { failure: { kind: 'other_server' } },
+    });
   });
 });
 

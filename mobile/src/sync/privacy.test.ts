@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { dirname, join } from 'node:path';
 import { addMovement, addResult } from '@/store/testing/test-store';
 import { startServer, type ServerProcess } from '../../../server/src/testing/server-process';
-import { wordsOf } from './code';
+import { bytesOf } from './code';
 import { sealingKeyOf } from './keys';
 import { Device } from './testing/device';
 import { joinWith, recordsOf, startBackup } from './testing/pairing';
@@ -35,7 +35,7 @@ test('no name, note, id, key or code is in the traffic, the database or the log'
   const movementId = addMovement(phone.store, 'Zercher Good Morning');
   await addResult(phone.store, movementId, { load: 100, reps: 5, notes: 'left knee hurt again' });
   await startBackup(phone);
-  const code = phone.sync.code!;
+  const code = phone.status.code!;
   const tablet = await joinWith(await launch(), code, server.url);
   expect(recordsOf(tablet)).toEqual(recordsOf(phone));
 
@@ -47,11 +47,11 @@ test('no name, note, id, key or code is in the traffic, the database or the log'
     'Zercher Good Morning',
     'left knee hurt again',
     movementId,
-    wordsOf(code).slice(0, 3).join(' '),
+    code.split(' ').slice(0, 3).join(' '),
   ];
   const secrets = [
     ...texts.map((text) => Buffer.from(text)),
-    Buffer.from(code, 'hex'),
+    Buffer.from(bytesOf(code)),
     Buffer.from(sealingKeyOf(code)),
   ];
   const leaksIn = (place: string) =>

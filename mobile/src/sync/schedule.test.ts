@@ -89,7 +89,7 @@ test('one sync runs at a time, and those asked for meanwhile become one more', a
 
 test('turning sync off stops a long upload at once, and turning it on catches up with the same code', async () => {
   const { wire, phone, tablet, squatId } = await pair();
-  const { code } = phone.sync;
+  const { code } = phone.status;
   await addLongResults(phone, squatId, 500);
   wire.intercept = ({ path }, forward) => {
     if (path === '/sync/push') void phone.sync.setOn(false);
@@ -108,7 +108,7 @@ test('turning sync off stops a long upload at once, and turning it on catches up
   await relaunched.sync.setOn(true);
   await relaunched.sync.syncNow();
   await tablet.sync.syncNow();
-  expect(relaunched.sync.code).toBe(code);
+  expect(relaunched.status.code).toBe(code);
   expect(loadsOf(relaunched, squatId)).toHaveLength(502);
   expect(recordsOf(relaunched)).toEqual(recordsOf(tablet));
 });
@@ -123,11 +123,22 @@ test('a long pull that is killed goes on from the last page that was saved', asy
   for (const { sync } of [whole, killed]) await sync.setOn(true);
   killed.store.subscribe(() => void (killed.store.entities.size > 500 && (killed.writesLeft = 0)));
   for (const { sync } of [whole, killed])
-    await sync.join(phone.sync.code!, phone.status.address!).then(() => sync.syncNow());
+    await sync.join(phone.status.code!, phone.status.address!).then(() => sync.syncNow());
 
   const resumed = await killed.relaunch();
   await resumed.sync.syncNow();
   expect(recordsOf(resumed)).toEqual(recordsOf(phone));
   expect(resumed.requests.length).toBeLessThanOrEqual(3);
   expect(whole.requests.filter((path) => path === '/sync/pull').length).toBeGreaterThanOrEqual(5);
+});
+
+test('a browser tab that has lost the store to another stops syncing', async () => {
+  const { phone, squatId } = await pair();
+  await addResult(phone.store, squatId, { load: 110, reps: 3 });
+  phone.requests.length = 0;
+  phone.takeover.abort();
+  phone.sync.onAppState(true);
+  await addResult(phone.store, squatId, { load: 120, reps: 1 });
+  await phone.clock.advance(3_600_000);
+  expect(phone.requests).toEqual([]);
 });

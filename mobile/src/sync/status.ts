@@ -1,4 +1,5 @@
 /** What the screens know about sync. */
+import type { Code } from './code';
 import type { Failure } from './failure';
 
 /** Given only for a sync of more than one page or batch. */
@@ -22,7 +23,9 @@ export interface SyncStatus {
   unreadableBatches: number;
   wasErasedElsewhere: boolean;
   /** Known once sync has been on. */
-  hasCode: boolean;
+  code: Code | undefined;
+  /** New, and never shown: nobody can have written it down. */
+  isCodeUnseen: boolean;
   isChangingCode: boolean;
   address: string | undefined;
 }

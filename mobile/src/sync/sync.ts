@@ -2,12 +2,12 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Preference } from '@/store/preferences';
+import type { Slot } from '@/store/slot';
 import type { Store } from '@/store/store';
 import { parseAddress } from './address';
-import type { Code } from './code';
 import type { Engine } from './engine';
 import { failureOf, isFailure, SyncError, type Failure } from './failure';
-import { bookmarkSlot, erasedSlot } from './link';
+import { bookmarkSlot, erasedSlot, unseenCodeSlot } from './link';
 import type { Cipher, Network, Secret } from './parts';
 import { SavedLink } from './saved-link';
 import { Schedule } from './schedule';
@@ -23,6 +23,8 @@ export interface SyncParts {
   /** The address that the user gave, which outlives a code. */
   chosenAddress: Preference<string | null>;
   defaultAddress: string | undefined;
+  /** Fires when another browser tab takes over the store, and with it the code. */
+  takenOver: AbortSignal;
   /** A launch with sync off does not pay for the hashes, schemas and word list behind the engine. */
   loadEngine: () => Promise<{ Engine: typeof Engine }>;
 }
@@ -42,23 +44,20 @@ export class Sync {
   private nextRun: Promise<void> | undefined;
 
   constructor(private readonly parts: SyncParts) {
-    const { store, secret, isOn, defaultAddress } = parts;
+    const { store, secret, isOn, defaultAddress, takenOver } = parts;
     const parsed = parseAddress(defaultAddress ?? '');
-    this.defaultAddress = 'address' in parsed ? parsed.address : undefined;
+    this.defaultAddress = parsed.ok ? parsed.value : undefined;
     this.activity = { phase: isOn.getState() ? 'syncing' : 'off' };
     this.link = new SavedLink(secret, () => this.publish());
     this.schedule = new Schedule(store.clock, () => void this.syncNow());
     this.status = createStore(() => this.readStatus());
     store.subscribe(() => this.publish());
-  }
-
-  get code(): Code | undefined {
-    return this.link.current?.vault.code;
+    takenOver.addEventListener('abort', () => this.interrupt());
   }
 
   /** Never rejects. Asked for during a sync, it runs once more after that one. */
   syncNow(): Promise<void> {
-    if (!this.parts.isOn.getState()) return Promise.resolve();
+    if (!this.mayRun) return Promise.resolve();
     const run: Promise<void> = (this.nextRun ??= this.turns.take((signal) => {
       if (this.nextRun === run) this.nextRun = undefined;
       return this.run(signal);
@@ -82,29 +81,38 @@ export class Sync {
   }
 
   dismissErasedNotice(): void {
-    const { store } = this.parts;
-    if (store.read(erasedSlot)) void store.commit({ slots: [erasedSlot.set(null)] });
+    this.setFlag(erasedSlot, false);
+  }
+
+  markCodeSeen(): void {
+    this.setFlag(unseenCodeSlot, false);
   }
 
   startBackup(): Outcome {
     return this.act(async (engine) => {
       await this.link.load();
-      const { address, hasCode } = this.readStatus();
+      const { address, code } = this.readStatus();
       if (!address) throw new SyncError('no_address');
       // A second tap must not throw away the code that the first one made.
-      if (!hasCode) await engine.startBackup(address);
+      if (code) return;
+      await engine.startBackup(address);
+      this.setFlag(unseenCodeSlot, true);
     });
   }
 
-  join(code: Code, address: string): Outcome {
+  join(typedCode: string, address: string): Outcome {
     return this.act(async (engine, network) => {
-      await engine.join(network, address, code);
+      await engine.join(network, address, typedCode);
+      this.setFlag(unseenCodeSlot, false);
       await this.rememberAddress(address);
     });
   }
 
   changeCode(): Outcome {
-    return this.act((engine, network) => engine.changeCode(network));
+    return this.act(async (engine, network) => {
+      await engine.changeCode(network);
+      this.setFlag(unseenCodeSlot, true);
+    });
   }
 
   uploadAgain(): Outcome {
@@ -128,7 +136,7 @@ export class Sync {
 
   /** The user does not wait for a long sync: it is cut short, and goes on afterwards. */
   private async act(action: (engine: Engine, network: Network) => Promise<void>): Outcome {
-    if (!this.parts.isOn.getState()) return { kind: 'stopped' };
+    if (!this.mayRun) return { kind: 'stopped' };
     this.interrupt();
     const failure = await this.turns
       .take(async (signal) => action(await this.loadEngine(), this.network(signal)))
@@ -139,7 +147,7 @@ export class Sync {
   }
 
   private async run(signal: AbortSignal): Promise<void> {
-    if (signal.aborted || !this.parts.isOn.getState()) return;
+    if (signal.aborted || !this.mayRun) return;
     this.schedule.cancel();
     if (this.activity.phase === 'paused') this.publish({ ...this.activity, isRetrying: true });
     else if (this.activity.phase === 'idle') this.publish({ phase: 'syncing' });
@@ -178,6 +186,15 @@ export class Sync {
     await isOn.set(false);
     this.publish({ phase: 'off' });
     await this.link.forget();
+  }
+
+  private get mayRun(): boolean {
+    return this.parts.isOn.getState() && !this.parts.takenOver.aborted;
+  }
+
+  private setFlag(slot: Slot<true>, isSet: boolean): void {
+    const { store } = this.parts;
+    if (isSet !== (store.read(slot) ?? false)) void store.commit({ slots: [slot.set(isSet || null)] });
   }
 
   private interrupt(): void {
@@ -224,7 +241,8 @@ export class Sync {
       syncedAt: bookmark?.syncedAt,
       unreadableBatches: bookmark?.isMending ? 0 : (bookmark?.unreadableBatches ?? 0),
       wasErasedElsewhere: store.read(erasedSlot) ?? false,
-      hasCode: link !== undefined,
+      code: link?.vault.code,
+      isCodeUnseen: store.read(unseenCodeSlot) ?? false,
       isChangingCode: link?.oldVault !== undefined,
       address: link?.vault.address ?? chosenAddress.getState() ?? this.defaultAddress,
     };

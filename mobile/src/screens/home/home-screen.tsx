@@ -15,6 +15,7 @@ import { tidyName } from '@/domain/names';
 import { useStored } from '@/hooks/use-stored';
 import { MovementRow } from '@/screens/shared/movement-row';
 import { openMovement } from '@/screens/shared/open-movement';
+import { SyncNotice } from '@/screens/sync/sync-notice';
 import { searchGroups } from '@/store/movement-groups';
 import { space } from '@/theme/tokens';
 import { Favorites } from './favorites';
@@ -69,6 +70,7 @@ export function HomeScreen(): ReactElement {
     >
       <Column gap="related" style={styles.search}>
         <SearchField label="Search movements" value={query} onChange={setQuery} />
+        <SyncNotice />
       </Column>
       <CardList
         // A list of its own for searching, so that the matches start at the top.

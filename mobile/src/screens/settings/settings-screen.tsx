@@ -11,6 +11,7 @@ import { useUnits } from '@/hooks/use-units';
 import { EquipmentSection } from '@/screens/equipment/equipment-section';
 import { PaidTierSection } from '@/screens/paywall/paid-tier-section';
 import { savePreference } from '@/screens/shared/feedback';
+import { SyncRow } from '@/screens/sync/sync-row';
 import { ExportRow, ImportRow } from './csv-rows';
 
 function UnitSettings(): ReactElement {
@@ -50,6 +51,7 @@ export function SettingsScreen(): ReactElement {
       <PaidTierSection />
       <Section title="Your data">
         <Card>
+          <SyncRow />
           <ImportRow />
           <ExportRow />
         </Card>

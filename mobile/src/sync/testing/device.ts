@@ -39,6 +39,7 @@ export class Device {
   isOffline = false;
   /** The path of each request. */
   readonly requests: string[] = [];
+  readonly takeover = new AbortController();
   readonly storage: Storage;
   readonly clock: ManualClock;
   store!: Store;
@@ -126,6 +127,7 @@ export class Device {
       isOn: await loadPreference(keyValues, 'on', false),
       chosenAddress: await loadPreference<string | null>(keyValues, 'address', null),
       defaultAddress: 'defaultAddress' in options ? options.defaultAddress : ADDRESS,
+      takenOver: this.takeover.signal,
       loadEngine: async () => ({ Engine }),
     });
   }

@@ -45,9 +45,9 @@ export async function pair(serverOptions?: StandInOptions) {
   const squatId = addMovement(phone.store);
   await addResult(phone.store, squatId, { load: 100, reps: 5 });
   await startBackup(phone);
-  const tablet = await joinWith(await launch(), phone.sync.code!);
+  const tablet = await joinWith(await launch(), phone.status.code!);
   /** A new device, with only the code. */
-  const restore = async (code = phone.sync.code!) => joinWith(await launch(), code);
+  const restore = async (code = phone.status.code!) => joinWith(await launch(), code);
   return { server, wire, launch, restore, phone, tablet, squatId };
 }
 

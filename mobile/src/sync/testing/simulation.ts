@@ -102,7 +102,7 @@ class Simulation {
   }
 
   private async newDevice(inviter: Device) {
-    return joinWith(await Device.launch(this.deviceOptions), inviter.sync.code!);
+    return joinWith(await Device.launch(this.deviceOptions), inviter.status.code!);
   }
 
   /** The faults end, and the user does only what a device's screen asks for. */
@@ -115,10 +115,10 @@ class Simulation {
 
     const first = devices[0]!;
     if (first.state === 'unknown_vault') await first.sync.uploadAgain();
-    if (!first.sync.code) await startBackup(first);
+    if (!first.status.code) await startBackup(first);
     await first.sync.syncNow();
     for (const device of devices) {
-      if (device.sync.code !== first.sync.code) await joinWith(device, first.sync.code!, ADDRESS);
+      if (device.status.code !== first.status.code) await joinWith(device, first.status.code!, ADDRESS);
     }
     await syncAll(...devices);
   }

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { TextField } from '@/components/field';
+import { useOverlay } from '@/components/overlay';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { useDraft } from '@/hooks/use-draft';
+import { useServices } from '@/hooks/use-services';
+import { useSyncStatus } from '@/hooks/use-sync-status';
+import type { Failure } from '@/sync/failure';
+import { describeFailure } from '@/sync/wording';
+import { addressDraft, AddressField, readAddress } from './address-field';
+import { ScanButton } from './scan-button';
+import { useRequest } from './use-request';
+
+const aboutTheCode: Failure['kind'][] = ['mistyped_code', 'unknown_vault', 'erased'];
+
+export function JoinSheet(): ReactElement {
+  const { sync } = useServices();
+  const { close } = useOverlay();
+  const status = useSyncStatus();
+  const { isBusy, failure, clearFailure, send } = useRequest();
+  const { draft, change, hasChanges, errors, submit } = useDraft(
+    () => ({ code: '', ...addressDraft(status.address) }),
+    readAddress,
+  );
+  const message = failure && describeFailure(failure);
+  const isCodeWrong = failure && aboutTheCode.includes(failure.kind);
+
+  const edit = (fields: Partial<typeof draft>): void => {
+    change(fields);
+    clearFailure();
+  };
+  const join = (): void => submit(({ address }) => send(() => sync.join(draft.code, address), close));
+
+  return (
+    <Sheet
+      title="Enter Sync Code"
+      hasChanges={hasChanges}
+      footer={<Button label={isBusy ? 'Joining…' : 'Join'} isDisabled={isBusy} onPress={join} />}
+    >
+      {/* Scanning only fills the form, so that the user sees which server a QR code names before joining it. */}
+      <ScanButton
+        onScan={({ syncCode, server = draft.address }) => edit({ code: syncCode, address: server })}
+      />
+      <TextField
+        multiline
+        label="Sync code"
+        placeholder="12 words"
+        autoCapitalize="none"
+        autoCorrect={false}
+        spellCheck={false}
+        value={draft.code}
+        error={isCodeWrong ? message : undefined}
+        onChangeText={(code) => edit({ code })}
+      />
+      <AddressField
+        value={draft.address}
+        error={errors.address ?? (isCodeWrong ? undefined : message)}
+        onChangeText={(address) => edit({ address })}
+        onSubmitEditing={join}
+      />
+      <Text preset="quiet">
+        The log on this device is merged with that backup, so use only a code of your own.
+        {status.code && ' This device then forgets its present code, whose cloud copy stays on the server.'}
+      </Text>
+    </Sheet>
+  );
+}

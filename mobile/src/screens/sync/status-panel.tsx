@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { Panel } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { ProgressBar } from '@/components/progress-bar';
+import { Column, flex, Line } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useServices } from '@/hooks/use-services';
+import { useSyncStatus } from '@/hooks/use-sync-status';
+import { useToday } from '@/hooks/use-today';
+import { summarize } from '@/sync/wording';
+
+const looks = {
+  good: { icon: 'check', tone: 'done' },
+  neutral: { icon: 'cloud', tone: 'text' },
+  warning: { icon: 'warning', tone: 'action' },
+} as const;
+
+export function StatusPanel(): ReactElement {
+  const { sync } = useServices();
+  const status = useSyncStatus();
+  const { title, mood, lines } = summarize(status, useToday());
+  const { icon, tone } = looks[mood];
+  const progress = status.activity.phase === 'syncing' ? status.activity.progress : undefined;
+
+  return (
+    <Panel isRecessed role="region" aria-label="Sync status">
+      <Column gap="pair">
+        <Line>
+          <Icon name={icon} tone={tone} />
+          <Text aria-live="polite" preset="header" tone={tone} style={flex.shrink}>
+            {title}
+          </Text>
+        </Line>
+        {lines.map((line) => (
+          <Text key={line} preset="quiet">
+            {line}
+          </Text>
+        ))}
+      </Column>
+      {progress && (
+        <ProgressBar
+          label={progress.direction === 'up' ? 'Uploading' : 'Downloading'}
+          share={progress.fraction}
+        />
+      )}
+      {status.wasErasedElsewhere && (
+        <Button preset="chip" label="Dismiss" onPress={() => sync.dismissErasedNotice()} />
+      )}
+    </Panel>
+  );
+}

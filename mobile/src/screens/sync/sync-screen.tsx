@@ -1,0 +1,138 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { showOverlay } from '@/components/overlay';
+import { SwitchRow } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { useServices } from '@/hooks/use-services';
+import { useSyncStatus } from '@/hooks/use-sync-status';
+import { formatAddress } from '@/sync/address';
+import type { SyncStatus } from '@/sync/status';
+import { askToChangeCode, askToErase, report, startBackup, uploadAgain } from './actions';
+import { ActionRow } from './action-row';
+import { AddressSheet } from './address-sheet';
+import { CodeSheet } from './code-sheet';
+import { JoinSheet } from './join-sheet';
+import { StatusPanel } from './status-panel';
+
+/** The action that ends a pause, where waiting will not. It moves from its row to the thumb. */
+function remedyFor({ activity }: SyncStatus): 'Upload again' | 'Change sync code' | undefined {
+  const reason = activity.phase === 'paused' && activity.failure.kind;
+  if (reason === 'unknown_vault' || reason === 'other_server') return 'Upload again';
+  return reason === 'vault_full' ? 'Change sync code' : undefined;
+}
+
+export function SyncScreen(): ReactElement {
+  const { sync } = useServices();
+  const status = useSyncStatus();
+  const { activity, address, isCodeUnseen, isChangingCode } = status;
+  const isOn = activity.phase !== 'off';
+  const isLinked = isOn && status.code !== undefined;
+  const needsSetup = activity.phase === 'needs-code';
+  const remedy = remedyFor(status);
+
+  const enterCode = (): void => showOverlay(<JoinSheet />);
+  const start = (): void =>
+    address ? startBackup(sync) : showOverlay(<AddressSheet onSaved={() => startBackup(sync)} />);
+
+  const footer = remedy && (
+    <Button
+      label={remedy}
+      onPress={() => (remedy === 'Upload again' ? uploadAgain(sync) : askToChangeCode(sync))}
+    />
+  );
+
+  return (
+    <Screen title="Cloud Sync" parent="/settings" footer={footer}>
+      <StatusPanel />
+      <Card>
+        <SwitchRow
+          title="Cloud sync"
+          detail="Encrypted on this device"
+          isOn={isOn}
+          onChange={(isNowOn) => report(sync.setOn(isNowOn))}
+        />
+        {needsSetup && (
+          <ActionRow
+            title="Start a new backup"
+            detail="On your first device"
+            icon="forward"
+            onPress={start}
+          />
+        )}
+        {needsSetup && (
+          <ActionRow
+            title="Enter sync code"
+            detail="Restores your log, or joins another device"
+            icon="forward"
+            onPress={enterCode}
+          />
+        )}
+        {(isLinked || activity.phase === 'paused') && (
+          <ActionRow title="Sync now" onPress={() => void sync.syncNow()} />
+        )}
+      </Card>
+
+      {isLinked && (
+        <Section title="Other devices">
+          <Card>
+            <ActionRow
+              title="Show sync code"
+              tone={isCodeUnseen ? 'action' : 'text'}
+              detail={
+                isCodeUnseen ? 'Write it down: it is the only key' : 'Adds a device or restores your log'
+              }
+              icon="forward"
+              onPress={() => showOverlay(<CodeSheet />)}
+            />
+            {remedy !== 'Change sync code' && (
+              <ActionRow
+                title="Change sync code"
+                detail="Locks out every other device"
+                icon="forward"
+                isDisabled={isChangingCode}
+                onPress={() => askToChangeCode(sync)}
+              />
+            )}
+            <ActionRow
+              title="Enter sync code"
+              detail="Switches to another backup"
+              icon="forward"
+              onPress={enterCode}
+            />
+          </Card>
+        </Section>
+      )}
+
+      {(isLinked || needsSetup) && (
+        <Section title="Server">
+          <Card>
+            <ActionRow
+              title="Server address"
+              detail={address ? formatAddress(address) : 'Not set'}
+              icon="forward"
+              onPress={() => showOverlay(<AddressSheet />)}
+            />
+            {isLinked && remedy !== 'Upload again' && (
+              <ActionRow
+                title="Upload again"
+                detail="Sends whatever the cloud copy lacks"
+                onPress={() => uploadAgain(sync)}
+              />
+            )}
+            {isLinked && (
+              <ActionRow title="Erase cloud copy" tone="danger" onPress={() => askToErase(sync)} />
+            )}
+          </Card>
+        </Section>
+      )}
+
+      <Text preset="small">
+        There is no account, and the server cannot read your log. With no device and no sync code, nobody can
+        read the cloud copy, not even you.
+      </Text>
+    </Screen>
+  );
+}
