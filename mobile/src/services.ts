@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { defaultEquipment, type EquipmentByUnit } from '@/domain/equipment';
-import { AppState } from 'react-native';
 import type { Units } from '@/domain/units';
 import { cipher } from '@/platform/cipher';
 import { newId } from '@/platform/ids';
