@@ -1,0 +1,42 @@
+/** Runs the app in development beside a sync server: in a browser on loopback, or with `phone` for Expo Go on the local network. */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+import { expo, root } from './expo';
+
+function localNetworkAddress(): string {
+  const addresses = Object.values(networkInterfaces())
+    .flatMap((entries) => entries ?? [])
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address);
+  // A home network's range first: the others are more often a VPN's or a container bridge's.
+  const address = addresses.find((candidate) => candidate.startsWith('192.168.')) ?? addresses[0];
+  if (!address) throw new Error('This computer is on no network. Join the one that the phone is on.');
+  return address;
+}
+
+async function start(isForPhone: boolean): Promise<void> {
+  const host = process.env.HOST ?? (isForPhone ? localNetworkAddress() : '127.0.0.1');
+  const server = spawn(process.execPath, ['--import', 'tsx', join(root, 'server/src/main.ts')], {
+    env: { ...process.env, HOST: host },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  server.on('exit', (code) => process.exit(code ?? 0));
+  const [greeting] = (await once(server.stdout, 'data')) as [Buffer];
+  server.stdout.resume();
+  const syncUrl = /http:\S+/.exec(String(greeting))?.[0] ?? '';
+  console.log(`Sync server: ${syncUrl}`);
+
+  const hasDisplay = process.platform !== 'linux' || Boolean(process.env.DISPLAY ?? process.env.WAYLAND_DISPLAY);
+  const app = expo(['start', ...(isForPhone ? ['--lan', '--go'] : ['--web', '--localhost'])], {
+    EXPO_PUBLIC_SYNC_URL: process.env.EXPO_PUBLIC_SYNC_URL ?? syncUrl,
+    ...(isForPhone ? { REACT_NATIVE_PACKAGER_HOSTNAME: host } : { EXPO_OFFLINE: '1' }),
+    ...(!hasDisplay && !isForPhone && { EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' }),
+  });
+  app.on('exit', (code) => process.exit(code ?? 0));
+  process.on('exit', () => [app, server].forEach((child) => child.kill()));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
+}
+
+void start(process.argv[2] === 'phone');
