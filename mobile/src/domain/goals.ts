@@ -2,7 +2,7 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { dayOf, formatDay, isDay, noonOf, type Day } from './day';
 import type { Goal, Result, Score } from './entities';
-import { formatDerived, formatReading } from './format';
+import { formatReading } from './format';
 import { countsAsRecord, type Bests, type RecordRules } from './records';
 import { readScore, scoreDraft, type ScoreDraft } from './score-draft';
 import { beats, ruleOf, type ScoreField, type ScoringRule } from './scoring';
@@ -62,9 +62,8 @@ export function byUrgency(a: GoalProgress, b: GoalProgress): number {
 export function formatGap(rule: ScoringRule, target: Score, record: Score, units: Units): string {
   if (rule.mainField === 'rounds') return `Best ${rule.describe(record)}`;
   const gap = Math.abs(rule.measure(target) - rule.measure(record));
-  const { value, unit } = rule.reading({ [rule.mainField]: gap }, units);
-  const shown = unit === '' ? value : formatDerived(Math.max(Number(value), 0.1));
-  return `${formatReading({ value: shown, unit })} to go`;
+  const oneTargetUnit = rule.measure({ ...target, [rule.mainField]: 1 });
+  return `${formatReading(rule.reading({ ...target, [rule.mainField]: gap / oneTargetUnit }, units))} to go`;
 }
 
 export function formatDue(dueDate: Day, today: Day): string {

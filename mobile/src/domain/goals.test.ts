@@ -1,0 +1,89 @@
+import { companionLink } from './companion-link';
+import { formatDue, formatGap, goalDraft, goalProgress, readGoal } from './goals';
+import { findBests } from './records';
+import { ruleOf, scoringRules } from './scoring';
+import { imperial, metric, result, scoredBy, set, squat } from './testing/results';
+
+const progress = (movement, results, goal) =>
+  goalProgress({ movement, results, bests: findBests(movement, results) }, goal);
+
+test('an estimate never moves a goal', () => {
+  const { share, achievedAt } = progress(squat, [set(150, 5)], { targetValue: 150, unit: 'kg' });
+  expect([share, achievedAt]).toEqual([0, undefined]);
+});
+
+test('progress is best over target, across units', () => {
+  expect(progress(squat, [set(100, 1)], { targetValue: 315, unit: 'lb' }).share).toBeCloseTo(0.69988, 5);
+});
+
+test('where lower is better it is target over best', () => {
+  const times = [result({ timeSeconds: 300 })];
+  expect(progress(scoredBy('time'), times, { targetValue: 240, unit: 's' }).share).toBeCloseTo(0.8);
+  expect(progress(scoredBy('time', true), times, { targetValue: 240, unit: 's' }).share).toBe(1);
+});
+
+test('142.88 kg reaches a goal of 315 lb', () => {
+  expect(progress(squat, [set(142.88, 1)], { targetValue: 315, unit: 'lb' }).achievedAt).toBe('2025-03-03');
+});
+
+test('a goal is reached on the first day that met it, and opens again without that result', () => {
+  const results = [140, 150, 155].map((load, day) => set(load, 1, 'kg', { date: `2025-01-0${day + 1}` }));
+  const goal = { targetValue: 150, unit: 'kg' };
+  expect(progress(squat, results, goal).achievedAt).toBe('2025-01-02');
+  expect(progress(squat, results.slice(0, 1), goal).achievedAt).toBeUndefined();
+});
+
+test('a rounds goal holds both numbers', () => {
+  const goal = { targetValue: 14, targetReps: 8, unit: 'rounds' };
+  const reached = (reps) =>
+    progress(scoredBy('rounds_reps'), [result({ rounds: 14, reps })], goal).achievedAt !== undefined;
+  expect([7, 8].map(reached)).toEqual([false, true]);
+});
+
+test.each([
+  ['load_reps', { targetValue: 315, unit: 'lb' }],
+  ['time', { targetValue: 420, unit: 's', dueDate: '2025-06-01' }],
+  ['distance', { targetValue: 13.1, unit: 'mi' }],
+  ['rounds_reps', { targetValue: 14, targetReps: 8, unit: 'rounds' }],
+  ['calories', { targetValue: 100, unit: 'cal' }],
+])('a %s goal reads back from its own form', (scoring, goal) => {
+  const rule = scoringRules[scoring];
+  expect(readGoal(rule, goalDraft(rule, metric, goal))).toEqual({ ok: true, value: goal });
+});
+
+test.each([
+  [squat, { load: 150, loadUnit: 'kg' }, set(140, 1), metric, '10 kg to go'],
+  [squat, { load: 315, loadUnit: 'lb' }, set(300, 1, 'lb'), imperial, '15 lb to go'],
+  [squat, { load: 101.25, loadUnit: 'kg' }, set(100, 1), metric, '1.25 kg to go'],
+  [squat, { load: 225, loadUnit: 'lb' }, set(100, 1), metric, '2.1 kg to go'],
+  [scoredBy('time'), { timeSeconds: 420 }, { timeSeconds: 428 }, metric, '0:08 to go'],
+  [
+    scoredBy('distance'),
+    { distance: 10, distanceUnit: 'km' },
+    { distance: 9.98, distanceUnit: 'km' },
+    metric,
+    '0.02 km to go',
+  ],
+  [scoredBy('rounds_reps'), { rounds: 15, reps: 0 }, { rounds: 14, reps: 7 }, metric, 'Best 14 + 7'],
+])('the gap %# reads well', (movement, target, record, units, expected) => {
+  expect(formatGap(ruleOf(movement), target, record, units)).toBe(expected);
+});
+
+test('a goal is overdue from the day after its date', () => {
+  expect(['2025-03-06', '2025-03-07'].map((today) => formatDue('2025-03-06', today))).toEqual([
+    'Due 6 Mar',
+    'Overdue since 6 Mar',
+  ]);
+});
+
+test('a name stays one value in the companion link', () => {
+  const name = 'Clean & Jerk + 1 #2?target=5 é';
+  const link = companionLink('liftcompanion://target?from=records', name, { value: '102.5', unit: 'kg' });
+  expect(Object.fromEntries(new URL(link).searchParams)).toEqual({
+    from: 'records',
+    movement: name,
+    target: '102.5',
+    unit: 'kg',
+  });
+  expect(link).not.toMatch(/[ +#]/);
+});
