@@ -2,7 +2,15 @@
  * Sheets and dialogs, stacked above the screens. They are shown by a call rather than through a portal,
  * which would hand a text input its value a frame late and make the cursor jump.
  */
-import { createContext, use, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 import { onBackKey } from '@/platform/back-key';
@@ -35,7 +43,6 @@ function closeLayer(id: number | undefined, task?: () => void): void {
   if (!useLayers.getState().layers.some((layer) => layer.id === id && !layer.isClosing)) return;
   Keyboard.dismiss();
   changeLayers((layers) => layers.map((layer) => (layer.id === id ? { ...layer, isClosing: true } : layer)));
-  // Until then the layer takes the second tap of a double tap, which would land on the screen behind.
   setTimeout(() => changeLayers((layers) => layers.filter((layer) => layer.id !== id)), duration.sheet);
   task?.();
 }
@@ -68,8 +75,28 @@ function inertIf(isInert: boolean): ViewProps & { inert: boolean } {
   return { 'aria-hidden': isInert, inert: isInert };
 }
 
+function LayerView({ layer, isOnTop }: { layer: Layer; isOnTop: boolean }): ReactElement {
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), duration.sheet);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View style={styles.layer}>
+      <View style={flex.fill} {...inertIf(!isOnTop)}>
+        <LayerContext value={layer}>{layer.content}</LayerContext>
+      </View>
+      {/* Takes the second tap of a double tap, which would answer a question that nobody has read. */}
+      {(isOpening || layer.isClosing) && <View collapsable={false} style={styles.layer} />}
+    </View>
+  );
+}
+
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const { layers } = useLayers();
+  // The error screen has a host of its own, which must not draw the overlay that crashed.
+  const [lastForeignId] = useState(() => lastId);
+  const layers = useLayers().layers.filter(({ id }) => id > lastForeignId);
   const top = layers.findLast(({ isClosing }) => !isClosing);
   return (
     <>
@@ -77,11 +104,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
         {children}
       </View>
       {layers.map((layer) => (
-        <View key={layer.id} style={styles.layer}>
-          <View style={flex.fill} {...inertIf(layer !== top)}>
-            <LayerContext value={layer}>{layer.content}</LayerContext>
-          </View>
-        </View>
+        <LayerView key={layer.id} layer={layer} isOnTop={layer === top} />
       ))}
     </>
   );

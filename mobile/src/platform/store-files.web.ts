@@ -13,6 +13,8 @@ interface Schema extends DBSchema {
 
 type Chunks = IDBPObjectStore<Schema, ['chunks', 'owner'], 'chunks', 'readwrite'>;
 
+const tab = newId();
+
 export const openStoreFiles: typeof Phone.openStoreFiles = async (onTakenOver) => {
   const database = await openDB<Schema>('log', 1, {
     upgrade: (created) => {
@@ -20,7 +22,6 @@ export const openStoreFiles: typeof Phone.openStoreFiles = async (onTakenOver) =
       created.createObjectStore('owner');
     },
   });
-  const tab = newId();
   const otherTabs = new BroadcastChannel('log-owner');
   otherTabs.onmessage = async () => {
     if ((await database.get('owner', 'tab')) !== tab) onTakenOver();
