@@ -2,7 +2,7 @@
 import { isDay, type Day } from '@/domain/day';
 import { foldName } from '@/domain/names';
 
-export const dateOrders = ['dmy', 'mdy', 'ymd'] as const;
+const dateOrders = ['dmy', 'mdy', 'ymd'] as const;
 
 export type DateOrder = (typeof dateOrders)[number];
 

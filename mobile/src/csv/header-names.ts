@@ -48,8 +48,10 @@ const names = new Map(
   ),
 );
 
+const LONGEST_HEADER = 100;
+
 const wordsOf = (header: string): string[] =>
-  foldName(header.normalize('NFKC')).match(/[^\s!-/:-@[-`{-~’×]+/g) ?? [];
+  foldName(header.slice(0, LONGEST_HEADER).normalize('NFKC')).match(/[^\s!-/:-@[-`{-~’×]+/g) ?? [];
 
 export const headerKey = (header: string): string => wordsOf(header).join('');
 

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { readDate } from './dates';
 import { FileFault } from './faults';
 import { headerMeaning } from './header-names';
+import { MAX_COLUMNS } from './limits';
 
 const delimiters = [',', ';', '\t', '|'];
 const ROWS_SEARCHED = 50;
@@ -15,7 +16,7 @@ export interface HeaderRow {
 }
 
 function knownFields(cells: readonly string[]): Set<string> {
-  return new Set(cells.flatMap((cell) => headerMeaning(cell)?.field ?? []));
+  return new Set(cells.slice(0, MAX_COLUMNS).flatMap((cell) => headerMeaning(cell)?.field ?? []));
 }
 
 export function isHeader(cells: readonly string[]): boolean {

@@ -1,6 +1,7 @@
 /** Reads one row by itself, before it is matched to a movement or to what is stored. */
 import type { Day } from '@/domain/day';
 import { categories, type Category, type Score } from '@/domain/entities';
+import { MAX_NOTES_LENGTH } from '@/domain/limits';
 import { cellAt } from './columns';
 import { quoted, RowFault } from './faults';
 import { scoringNamed, type MovementScoring } from './file-scorings';
@@ -63,6 +64,7 @@ export class RowReader {
     const date = this.readDay(cellAt(cells, columns.date));
     const name = unescapeFormula(cellAt(cells, columns.movement));
     if (name === '') throw new RowFault('The movement is missing');
+    if (name.length > MAX_NOTES_LENGTH) throw new RowFault('The movement is too long to be a name');
     const notes = unescapeFormula(cellAt(cells, columns.notes));
     const score = this.scores.read(cells);
     if (!(score.reps || score.timeSeconds || score.distance || score.rounds || score.calories)) {

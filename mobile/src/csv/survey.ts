@@ -4,6 +4,7 @@ import { cellAt, unusedColumns, type Columns } from './columns';
 import { possibleOrders, readDate, type DateOrder, type WrittenDate } from './dates';
 import { FileFault } from './faults';
 import { headerKey } from './header-names';
+import { isHeader } from './header-row';
 import { isFitNotes } from './layouts';
 import { MAX_ROWS_PER_IMPORT } from './limits';
 import { provenMark, type DecimalMark } from './numbers';
@@ -52,10 +53,14 @@ export function* surveyTable(table: Table, columns: Columns): Work<Survey> {
   );
   let hasUnreadNumbers = false;
 
-  yield* each(rows, [0, 0.9], ({ cells, fault }) => {
-    if (fault) return;
+  yield* each(rows, [0, 0.9], ({ cells, line, fault }) => {
     const date = cellAt(cells, columns.date);
-    if (!dates.has(date)) dates.set(date, readDate(date));
+    if (!fault && !dates.has(date)) dates.set(date, readDate(date));
+    // Under another header the columns mean something else.
+    if (!dates.get(date) && isHeader(cells)) {
+      throw new FileFault(`Another table starts on line ${line}. Save each table as a file of its own.`);
+    }
+    if (fault) return;
     for (const at of measured) {
       const cell = cellAt(cells, at);
       if (/[.,]/.test(cell)) marks.add(provenMark(cell));

@@ -61,6 +61,7 @@ describe('a file that cannot be read', () => {
     ['an empty file', '', 'It is empty'],
     ['a picture', Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), 'save it as CSV UTF-8'],
     ['Windows-1252', Buffer.from(fixture('strong-de.csv'), 'latin1'), 'save it as CSV UTF-8'],
+    ['endless columns', `date,movement${',x'.repeat(499)}\n2024-01-01,Squat`, 'over 500 columns'],
     ['a header alone', HEADER, 'no rows'],
     ['rows with no header', '2024-01-01,Squat,100,kg,5\n2024-01-02,Squat,100,kg,5', 'no header row'],
     ['prose', 'Dear diary,\nI lifted today.', 'no header row'],

@@ -2,9 +2,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { FileFault } from './faults';
-import { findHeaderRow, isHeader } from './header-row';
+import { findHeaderRow } from './header-row';
 import { refuseMisleadingLayout } from './layouts';
-import { MAX_FILE_BYTES } from './limits';
+import { MAX_COLUMNS, MAX_FILE_BYTES } from './limits';
 
 export interface CsvFile {
   name: string;
@@ -44,8 +44,10 @@ export function readTable(bytes: Uint8Array): Table {
   const { delimiter, index } = findHeaderRow(text);
   const [first, ...others] = splitRows(text, delimiter, index);
   const header = first?.cells.map((cell) => cell.trim()) ?? [];
+  if (header.length > MAX_COLUMNS) throw new FileFault(`It has over ${MAX_COLUMNS} columns.`);
   refuseMisleadingLayout(header);
-  const rows = others.filter((row) => !isRepeatedHeader(row, header));
+  // Files that were joined repeat their header.
+  const rows = others.filter(({ cells }) => header.some((name, at) => name !== (cells[at]?.trim() ?? '')));
   if (rows.length === 0) throw new FileFault('It has a header and no rows under it.');
   markMisshapenRows(rows, header.length, text.endsWith('\n'));
   return { header, delimiter, rows };
@@ -78,13 +80,6 @@ function splitRows(text: string, delimiter: string, headerIndex: number): TableR
     },
   });
   return rows;
-}
-
-/** Joined files repeat their header. Under a different one, the columns would mean something else. */
-function isRepeatedHeader({ cells, line }: TableRow, header: readonly string[]): boolean {
-  if (!isHeader(cells)) return false;
-  if (cells.every((cell, at) => cell.trim() === (header[at] ?? ''))) return true;
-  throw new FileFault(`Another table starts on line ${line}. Save each table as a file of its own.`);
 }
 
 function markMisshapenRows(rows: TableRow[], headerWidth: number, endsInNewline: boolean): void {

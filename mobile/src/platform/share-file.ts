@@ -12,6 +12,7 @@ export function clearSharedFiles(): void {
 export async function shareCsv({ name, bytes }: ExportFile): Promise<void> {
   const file = new File(folder(), name);
   file.create({ intermediates: true, overwrite: true });
+  // Synchronous in this SDK, and a promise in the next.
   await Promise.resolve(file.write(bytes));
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }

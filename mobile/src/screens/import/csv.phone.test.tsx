@@ -54,7 +54,7 @@ describe('Import', () => {
 
   test('on a full disk nothing is called imported until it is saved', async () => {
     await choose(fixture('hevy.csv'));
-    const write = jest.spyOn(File.prototype, 'write').mockImplementation(() => {
+    const write = jest.spyOn(File.prototype, 'open').mockImplementation(() => {
       throw new Error('No space left on device');
     });
     await tap('Confirm');

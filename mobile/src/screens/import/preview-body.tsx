@@ -43,7 +43,7 @@ export const PreviewBody = memo(function PreviewBody(props: PreviewBodyProps): R
         {repeatCount > 0 && (
           <SwitchRow
             title="Keep equal rows"
-            detail={`${formatCount(repeatCount, 'row')} the same as an earlier one. Keep them if they are separate sets.`}
+            detail={`${formatCount(repeatCount, 'repeat')} of an earlier row. Turn on if these are separate sets.`}
             isOn={choices.keepsRepeats ?? false}
             onChange={(keepsRepeats) => onChoose({ keepsRepeats })}
           />

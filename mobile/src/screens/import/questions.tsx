@@ -74,7 +74,7 @@ export function Questions({ preview, answers, onAnswer, onPickColumn }: Question
           <Panel key={question}>
             <Text preset="row" tone={answers[question] ? 'text' : 'action'}>
               {title}
-              <Text preset="quiet">{`\nThe file has ${quoted(cell)} and does not say.`}</Text>
+              <Text preset="quiet">{`\nThe file says only ${quoted(cell)}.`}</Text>
             </Text>
             <Segmented
               isRecessed

@@ -29,12 +29,20 @@ export function OutcomeCounts({ preview }: { preview: Preview }): ReactElement {
   return (
     <Card>
       {(Object.keys(outcomeNames) as Outcome[]).map((outcome) => {
-        const count = preview.byOutcome[outcome].length;
-        const title = formatCount(count, `${outcome} row`);
-        if (count === 0) return <Row key={outcome} title={title} tone="quiet" />;
-        const tone = outcome === 'rejected' ? 'danger' : 'text';
+        const rows = preview.byOutcome[outcome];
+        const [first] = rows;
+        const title = formatCount(rows.length, `${outcome} row`);
+        if (!first) return <Row key={outcome} title={title} tone="quiet" />;
+        const isRejected = outcome === 'rejected';
         return (
-          <Row key={outcome} title={title} tone={tone} icon="forward" onPress={() => showRows(outcome)} />
+          <Row
+            key={outcome}
+            title={title}
+            detail={isRejected ? `Line ${first.source.line}: ${first.reason}` : undefined}
+            tone={isRejected ? 'danger' : 'text'}
+            icon="forward"
+            onPress={() => showRows(outcome)}
+          />
         );
       })}
     </Card>

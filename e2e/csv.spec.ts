@@ -1,0 +1,148 @@
+import { chooseFile, download, longLog, openImport, sample } from './testing/csv-files';
+import { expect, test } from './testing/test';
+
+test('acceptance 8: the preview shows 3 accepted rows and 1 rejected, and Cancel changes nothing', async ({
+  lifter,
+}) => {
+  await lifter.createMovement('Back Squat');
+  await lifter.log({ Load: '100', Reps: '5' });
+  await lifter.openTab('Settings');
+  const before = await download(lifter, 'Export');
+
+  await lifter.tap('Import');
+  await chooseFile(
+    lifter,
+    `date,movement,load,unit,reps
+2024-03-01,Back Squat,110,kg,3
+2024-13-45,Back Squat,115,kg,2
+2024-03-05,Back Squat,120,kg,1
+2024-03-05,Deadlift,160,kg,1`,
+  );
+  await expect(lifter.text('3 accepted rows')).toBeVisible();
+  await expect(lifter.button(/1 new movement\s*Deadlift/)).toBeVisible();
+  await lifter.expectAccessible();
+  await lifter.tap(/^1 rejected row.*is not a date/);
+  await expect(lifter.control('dialog', 'Rejected rows')).toContainText(/Line 3.*“2024-13-45” is not a date/);
+  await lifter.expectAccessible();
+  await lifter.tap('Close');
+  await lifter.tap('Cancel');
+
+  expect(await download(lifter, 'Export')).toEqual(before);
+});
+
+test('a Strong file asks for its units only, and survives an export to another device', async ({
+  lifter,
+  otherDevice,
+}) => {
+  await openImport(lifter);
+  await chooseFile(lifter, sample('strong.csv'), 'application/vnd.ms-excel');
+  await expect(lifter.text('2 skipped rows')).toBeVisible();
+  await expect(lifter.page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await lifter.control('radio', 'lb').click();
+  await expect(lifter.text('275 lb × 1')).toBeVisible();
+  await expect(lifter.button('Confirm')).toBeDisabled();
+  await lifter.expectAccessible();
+  await lifter.control('radio', 'mi').click();
+  await lifter.button('Confirm').dblclick();
+  await expect(lifter.text('9 results imported')).toBeVisible();
+  await lifter.tap('Done');
+  const exported = await download(lifter, 'Export');
+  expect(exported.name).toMatch(/^lifting-records-\d{4}-\d\d-\d\d\.csv$/);
+
+  await lifter.tap('Import');
+  await chooseFile(lifter, exported.bytes);
+  await expect(lifter.text('9 duplicate rows')).toBeVisible();
+  await expect(lifter.button('Confirm')).toBeDisabled();
+
+  const other = await otherDevice();
+  await openImport(other);
+  await chooseFile(other, exported.bytes);
+  await other.tap('Confirm');
+  await other.tap('Done');
+  expect(await download(other, 'Export')).toEqual(exported);
+});
+
+test('columns can be changed, and what the file leaves open is asked', async ({ lifter }) => {
+  await openImport(lifter);
+  await chooseFile(
+    lifter,
+    'Date;Exercise;Vikt (kg);Planned;Reps\n03/06/2024;Squat;102,5;3;5\n03/06/2024;Squat;102,5;3;5',
+  );
+  await lifter.tap(/Choose the load column/);
+  await lifter.control('radio', /Vikt/).click();
+  await lifter.control('radio', 'Month').click();
+  await lifter.control('switch', 'Keep equal rows').click();
+  await expect(lifter.text('2 accepted rows')).toBeVisible();
+  await lifter.tap(/Edit columns/);
+  await lifter.tap('Reps column: Reps');
+  await lifter.control('radio', /Planned/).click();
+  await expect(lifter.text('102.5 kg × 3')).toHaveCount(2);
+  await expect(lifter.text('Line 2 · 6 Mar 2024')).toBeVisible();
+  await lifter.tap('Confirm');
+  await expect(lifter.text('2 results imported')).toBeVisible();
+
+  await lifter.tap('Undo');
+  await lifter.openTab('Home');
+  await expect(lifter.text('Add your first movement')).toBeVisible();
+});
+
+test('a file that cannot be read says why, and another can be chosen', async ({ lifter }) => {
+  await openImport(lifter);
+  await lifter.expectAccessible();
+  for (const [content, cause] of [
+    [await lifter.page.screenshot(), 'CSV UTF-8'],
+    ['', 'It is empty'],
+    [sample('stronglifts.csv'), 'several sets in one row'],
+    [Buffer.alloc(6_000_000, 'a'), 'over 5 MB'],
+  ] as const) {
+    await chooseFile(lifter, content);
+    await expect(lifter.page.getByRole('alert')).toContainText(
+      new RegExp(`^Could not read this file.*${cause}`),
+    );
+  }
+  await lifter.expectAccessible();
+  await chooseFile(lifter, sample('hevy.csv'));
+  await expect(lifter.text('9 accepted rows')).toBeVisible();
+});
+
+test('the screen shows progress and takes a tap while 20,000 rows are read', async ({ lifter, page }) => {
+  await openImport(lifter);
+  // Taps Cancel from inside the page, as soon as the bar is part of the way: only a page that gives way gets there.
+  const tappedAt = page.evaluate(
+    () =>
+      new Promise<number>((resolve) => {
+        const timer = setInterval(() => {
+          const percent = Number(document.querySelector('[role=progressbar]')?.getAttribute('aria-valuenow'));
+          if (!(percent > 0)) return;
+          clearInterval(timer);
+          document.querySelector<HTMLElement>('[aria-label=Cancel]')!.click();
+          resolve(percent);
+        });
+      }),
+  );
+  // As slow as a phone, or a fast machine could be done within one slice.
+  await (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await chooseFile(lifter, longLog(20_000));
+  expect(await tappedAt).toBeLessThan(100);
+  await expect(lifter.button('Export')).toBeVisible();
+});
+
+test('a longer file goes in parts, and a log of over 5 MB comes out in files that each fit', async ({
+  lifter,
+}) => {
+  await openImport(lifter);
+  await chooseFile(lifter, longLog(25_000, 'Felt good. '.repeat(11)));
+  await expect(lifter.text(/^Part 1 of 2: 20,000 rows/)).toBeVisible();
+  await expect(lifter.text(/^Line \d+/)).toHaveCount(50);
+  await lifter.tap('Confirm');
+  await expect(lifter.text('20,000 results imported')).toBeVisible();
+  await lifter.tap('Next part');
+  await expect(lifter.text('5,000 accepted rows')).toBeVisible();
+  await lifter.tap('Confirm');
+  await lifter.tap('Done');
+
+  await lifter.tap('Export');
+  const files = [await download(lifter, /File 1 of 2/), await download(lifter, /File 2 of 2/)];
+  expect(files.map(({ bytes }) => bytes.length <= 5 * 1024 * 1024)).toEqual([true, true]);
+  expect(files.flatMap(({ bytes }) => bytes.toString().match(/^20\d\d-/gm))).toHaveLength(25_000);
+});
