@@ -121,10 +121,14 @@ export class DuplicateFinder {
   private *countUnclaimed(candidates: readonly Candidate[]): Work<Map<string, number>> {
     const open = candidates.filter(({ duplicateReason }) => !duplicateReason);
     const days = new Set(open.map(({ values }) => values.date));
+    const [firstDay = ''] = [...days].sort();
     const counts = new Map<string, number>();
     for (const movementId of new Set(open.map(({ target }) => target.storedId))) {
       if (!movementId) continue;
-      yield* each(this.store.index.log(movementId)?.results ?? [], [0.85, 0.85], (result) => {
+      const stored = this.store.index.log(movementId)?.results ?? [];
+      // From the end: the next part of a file, or next month's file, starts where the log stops.
+      const recent = stored.slice(stored.findLastIndex(({ date }) => date < firstDay) + 1);
+      yield* each(recent, [0.85, 0.85], (result) => {
         if (!days.has(result.date) || this.claims.has(result.id)) return;
         const key = `${movementId} ${result.date} ${scoreKey(result)}`;
         counts.set(key, (counts.get(key) ?? 0) + 1);
