@@ -2,7 +2,15 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
-const tests = ['**/*.test.ts', '**/*.test.tsx', '**/testing/**', 'e2e/**'];
+const tests = [
+  '**/*.test.ts',
+  '**/*.test.tsx',
+  '**/testing/**',
+  'e2e/**',
+  'install-check/**',
+  'screenshots/**',
+  'playwright.config.ts',
+];
 
 /** What each folder of the app may import, beside itself. */
 const layers = {
