@@ -28,7 +28,8 @@ async function start(isForPhone: boolean): Promise<void> {
   const syncUrl = /http:\S+/.exec(String(greeting))?.[0] ?? '';
   console.log(`Sync server: ${syncUrl}`);
 
-  const hasDisplay = process.platform !== 'linux' || Boolean(process.env.DISPLAY ?? process.env.WAYLAND_DISPLAY);
+  const hasDisplay =
+    process.platform !== 'linux' || Boolean(process.env.DISPLAY ?? process.env.WAYLAND_DISPLAY);
   const app = expo(['start', ...(isForPhone ? ['--lan', '--go'] : ['--web', '--localhost'])], {
     EXPO_PUBLIC_SYNC_URL: process.env.EXPO_PUBLIC_SYNC_URL ?? syncUrl,
     ...(isForPhone ? { REACT_NATIVE_PACKAGER_HOSTNAME: host } : { EXPO_OFFLINE: '1' }),

@@ -17,6 +17,7 @@ export interface PlanDraft {
   name: string;
   max: MaxDraft;
   trainingMaxPercent: string;
+  hasWarmUp: boolean;
   rows: readonly RowDraft[];
 }
 
@@ -35,7 +36,7 @@ function rowDrafts(rows: readonly PlanRow[], firstKey = 1): RowDraft[] {
 }
 
 export function newPlanDraft(bests: Bests, unit: LoadUnit): PlanDraft {
-  return { name: '', max: newMaxDraft(bests, unit), trainingMaxPercent: '100', rows: [] };
+  return { name: '', max: newMaxDraft(bests, unit), trainingMaxPercent: '100', hasWarmUp: false, rows: [] };
 }
 
 export function draftOfPlan(plan: PlanValues): PlanDraft {
@@ -43,6 +44,7 @@ export function draftOfPlan(plan: PlanValues): PlanDraft {
     name: plan.name ?? '',
     max: storedMaxDraft(plan.oneRmSource, { value: plan.oneRm, unit: plan.unit }),
     trainingMaxPercent: String(plan.trainingMaxPercent ?? 100),
+    hasWarmUp: plan.hasWarmUp ?? false,
     rows: rowDrafts(plan.rows),
   };
 }
@@ -83,9 +85,13 @@ export function placeRow(rows: readonly RowDraft[], row: RowDraft, index: number
   return [...others.slice(0, index), row, ...others.slice(index)];
 }
 
-/** Puts the warm-up first, in place of any that was there. */
-export function withWarmUp(rows: readonly RowDraft[], warmUp: readonly PlanRow[]): RowDraft[] {
-  return [...rowDrafts(warmUp, unusedKey(rows)), ...rows.filter(({ isWarmUp }) => !isWarmUp)];
+/** Takes the place of any warm-up that was turned into rows. */
+export function withWarmUp(draft: PlanDraft): PlanDraft {
+  return { ...draft, hasWarmUp: true, rows: draft.rows.filter(({ isWarmUp }) => !isWarmUp) };
+}
+
+export function withWarmUpAsRows(draft: PlanDraft, steps: readonly PlanRow[]): PlanDraft {
+  return { ...draft, hasWarmUp: false, rows: [...rowDrafts(steps, unusedKey(draft.rows)), ...draft.rows] };
 }
 
 /** Undo. Its old key may have gone to a row added since. */

@@ -7,9 +7,10 @@ import {
   removeRow,
   withTemplate,
   withWarmUp,
+  withWarmUpAsRows,
   type PlanDraft,
 } from './plan-draft';
-import { planWarmUp, reviewPlan } from './plan-review';
+import { reviewPlan } from './plan-review';
 import { planTemplates } from './plan-templates';
 import { gym, planDraft, readyPlan } from './testing/plans';
 
@@ -92,18 +93,13 @@ test('rows are added, duplicated, moved and removed, each under its own key', ()
   expect(removeRow(rows, rows[1]!)).toEqual([rows[0], rows[2]]);
 });
 
-test('a second warm-up replaces the first', () => {
-  const warmed = (draft: PlanDraft) => {
-    const warmUp = planWarmUp(reviewPlan(draft, gym), gym);
-    return { ...draft, rows: withWarmUp(draft.rows, warmUp.ok ? warmUp.value : []) };
-  };
-  expect(warmed(warmed(planDraft([fiveByFive]))).rows.map(({ percent }) => percent)).toEqual([
-    '14',
-    '36',
-    '50',
-    '71',
-    '80',
-  ]);
+test('a second warm-up replaces one that was turned into rows', () => {
+  const rowsOf = (draft: PlanDraft) => reviewPlan(draft, gym).ready!.rows.map(({ row }) => row);
+  const warmed = withWarmUp(planDraft([fiveByFive]));
+  const asRows = withWarmUpAsRows(warmed, rowsOf(warmed).slice(0, -1));
+  for (const draft of [warmed, asRows, withWarmUp(asRows)]) {
+    expect(rowsOf(draft).map(({ percent }) => percent)).toEqual([14, 36, 50, 71, 80]);
+  }
 });
 
 test('a row keeps a field from a newer version through the form', () => {

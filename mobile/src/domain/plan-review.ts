@@ -3,7 +3,7 @@ import type { LiftSetup } from './equipment';
 import { repsLimit } from './limits';
 import { MAX_NAME_LENGTH, tidyName } from './names';
 import { readMax } from './one-rep-max';
-import { trainingMax, type PlanRow, type PlanValues } from './plan';
+import { trainingMax, type LoadedRow, type PlanRow, type PlanValues } from './plan';
 import type { PlanDraft, RowDraft, RowField } from './plan-draft';
 import {
   checked,
@@ -14,7 +14,7 @@ import {
   type NumberRule,
   type Parsed,
 } from './typing';
-import { warmUpRows } from './warm-up';
+import { warmUp } from './warm-up';
 import { percentLimit, workingLoad, type WorkingLoad } from './working-weight';
 
 export interface RowReview {
@@ -24,12 +24,7 @@ export interface RowReview {
   errors: FieldErrors<RowField>;
 }
 
-export interface LoadedRow {
-  row: PlanRow;
-  load: WorkingLoad;
-}
-
-/** A plan with no fault in it, and what each row comes to on today's equipment. */
+/** A plan with no fault in it, and what each row, warm-up first, comes to on today's equipment. */
 export interface ReadyPlan {
   values: PlanValues;
   setup: LiftSetup;
@@ -39,6 +34,8 @@ export interface ReadyPlan {
 export interface PlanReview {
   /** What the rows are percentages of. */
   base?: number;
+  /** Its steps, or why it has none. Undefined if the plan has no warm-up. */
+  warmUp?: Parsed<LoadedRow[]>;
   rows: RowReview[];
   errors: FieldErrors<'name' | 'oneRm' | 'trainingMaxPercent' | 'rows'>;
   ready?: ReadyPlan;
@@ -79,12 +76,24 @@ function rowsError(rows: readonly RowReview[]): string | undefined {
   return sets > MAX_SETS ? `A plan can have at most ${MAX_SETS} sets` : undefined;
 }
 
+function reviewWarmUp(
+  base: number | undefined,
+  first: PlanRow | undefined,
+  setup: LiftSetup,
+): Parsed<LoadedRow[]> {
+  if (base === undefined || !first) return { ok: false, error: 'Needs a one-rep max and a first set' };
+  const steps = warmUp(base, first.percent, setup);
+  return checked(steps, steps.length > 0 ? undefined : 'Nothing lighter than the first set can be loaded');
+}
+
 export function reviewPlan(draft: PlanDraft, setup: LiftSetup): PlanReview {
   const max = readMax(draft.max);
   const share = readTrainingMax(draft.trainingMaxPercent);
   const base = max.ok && share.ok ? trainingMax(max.value, share.value) : undefined;
   const rows = draft.rows.map((row) => reviewRow(row, base, setup));
   const loaded = rows.flatMap(({ row, load }) => (row && load ? [{ row, load }] : []));
+  const ramp = draft.hasWarmUp ? reviewWarmUp(base, rows[0]?.row, setup) : undefined;
+  const review = { base, rows, warmUp: ramp };
   const form = readForm({
     name: readPlanName(draft.name),
     oneRm: max,
@@ -94,25 +103,18 @@ export function reviewPlan(draft: PlanDraft, setup: LiftSetup): PlanReview {
       rowsError(rows),
     ),
   });
-  if (!form.ok || loaded.length < rows.length) return { base, rows, errors: form.ok ? {} : form.errors };
+  if (!form.ok || loaded.length < rows.length) return { ...review, errors: form.ok ? {} : form.errors };
 
   const { trainingMaxPercent } = form.value;
   const values: PlanValues = {
     ...form.value,
     oneRmSource: draft.max.source,
     unit: draft.max.unit,
+    hasWarmUp: draft.hasWarmUp || undefined,
     trainingMaxPercent: trainingMaxPercent === 100 ? undefined : trainingMaxPercent,
   };
-  return { base, rows, errors: {}, ready: { values, setup, rows: loaded } };
-}
-
-/** The warm-up for the first work set, or why there is none. */
-export function planWarmUp({ base, rows }: PlanReview, setup: LiftSetup): Parsed<PlanRow[]> {
-  const first = rows.find(({ draft }) => !draft.isWarmUp)?.row;
-  if (base === undefined) return { ok: false, error: 'Enter the one-rep max first' };
-  if (!first) return { ok: false, error: 'A warm-up needs a work set to lead to' };
-  const warmUp = warmUpRows(base, first.percent, setup);
-  return checked(warmUp, warmUp.length > 0 ? undefined : 'Nothing lighter than the first set can be loaded');
+  const steps = ramp?.ok ? ramp.value : [];
+  return { ...review, errors: {}, ready: { values, setup, rows: [...steps, ...loaded] } };
 }
 
 /** Why the plan cannot be saved or started. */

@@ -2,6 +2,7 @@
 import { maxSources, type MaxSource } from './one-rep-max';
 import type { Content, Stamped } from './stamped';
 import { loadUnits, type LoadUnit } from './units';
+import type { WorkingLoad } from './working-weight';
 
 export interface PlanRow {
   sets: number;
@@ -10,6 +11,11 @@ export interface PlanRow {
   /** As many reps as possible, and at least `reps`. */
   isAmrap?: boolean;
   isWarmUp?: boolean;
+}
+
+export interface LoadedRow {
+  row: PlanRow;
+  load: WorkingLoad;
 }
 
 export interface Plan extends Stamped<'plan'> {
@@ -21,6 +27,8 @@ export interface Plan extends Stamped<'plan'> {
   unit: LoadUnit;
   /** The share of the max that the rows are percentages of. Without it, the whole. */
   trainingMaxPercent?: number;
+  /** A ramp to the first row. It is worked out afresh each time, so it fits today's max and plates. */
+  hasWarmUp?: boolean;
   rows: PlanRow[];
 }
 

@@ -3,8 +3,11 @@ import { defaultEquipment, liftSetup, type LiftSetup } from './equipment';
 import { loadBar } from './plates';
 import { gym } from './testing/plans';
 import { randomEquipment } from './testing/random-equipment';
-import { warmUpRows } from './warm-up';
+import { warmUp } from './warm-up';
 import { workingWeight } from './working-weight';
+
+const warmUpRows = (max: number, percent: number, setup: LiftSetup) =>
+  warmUp(max, percent, setup).map(({ row }) => row);
 
 function lifted(max: number, percent: number, { step, barbell }: LiftSetup) {
   const weight = workingWeight(max, percent, step);

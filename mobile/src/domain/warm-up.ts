@@ -1,12 +1,11 @@
 /** A ramp from the empty bar to the first work set, in weights that can be loaded. */
 import type { LiftSetup } from './equipment';
-import type { PlanRow } from './plan';
-import { workingLoad } from './working-weight';
+import type { LoadedRow } from './plan';
+import { workingLoad, type WorkingLoad } from './working-weight';
 
 interface Candidate {
   percent: number;
-  lifted: number;
-  plateCount: number;
+  load: WorkingLoad;
 }
 
 /** Shares of the first work set. No step is a single, so a warm-up can never become a PR. */
@@ -21,50 +20,38 @@ const PLATE_COST = 0.04;
 /** A step nearer than this share to the one before adds nothing. */
 const SMALLEST_JUMP = 0.1;
 
-function leastBy<T>(items: readonly T[], cost: (item: T) => number): T | undefined {
-  return [...items].sort((a, b) => cost(a) - cost(b))[0];
-}
-
-/** Empty when nothing lighter than the work set can be loaded. */
-export function warmUpRows(max: number, workPercent: number, setup: LiftSetup): PlanRow[] {
-  const work = workingLoad(max, workPercent, setup);
-  if (!work.ok) return [];
-  const top = work.value.lifted;
-
+/** Several percentages can come to one weight. The truest comes first, so it wins each tie in a stable sort. */
+function lighterThan(top: number, workPercent: number, max: number, setup: LiftSetup): Candidate[] {
   const candidates: Candidate[] = [];
   for (let percent = 1; percent < workPercent; percent++) {
     const load = workingLoad(max, percent, setup);
     if (!load.ok || load.value.lifted >= top) break;
-    candidates.push({
-      percent,
-      lifted: load.value.lifted,
-      plateCount: load.value.loading?.perSide.length ?? 0,
-    });
+    candidates.push({ percent, load: load.value });
   }
-  // Several percentages can come to one weight. The sort is stable, so the truest of them wins each tie below.
-  const drift = ({ percent, lifted }: Candidate): number => Math.abs((max * percent) / 100 - lifted);
-  candidates.sort((a, b) => drift(a) - drift(b));
+  const drift = ({ percent, load }: Candidate): number => Math.abs((max * percent) / 100 - load.lifted);
+  return candidates.sort((a, b) => drift(a) - drift(b));
+}
 
-  const rows: PlanRow[] = [];
-  let last = 0;
-  const add = (step: Candidate | undefined, reps: number): void => {
-    if (!step || (rows.length > 0 && step.lifted - last < top * SMALLEST_JUMP)) return;
-    rows.push({ sets: 1, reps, percent: step.percent, isWarmUp: true });
-    last = step.lifted;
+/** Empty when nothing lighter than the work set can be loaded. */
+export function warmUp(max: number, workPercent: number, setup: LiftSetup): LoadedRow[] {
+  const work = workingLoad(max, workPercent, setup);
+  if (!work.ok) return [];
+  const top = work.value.lifted;
+  const candidates = lighterThan(top, workPercent, max, setup);
+
+  const steps: LoadedRow[] = [];
+  const add = (reps: number, cost: (load: WorkingLoad) => number): void => {
+    const [best] = [...candidates].sort((a, b) => cost(a.load) - cost(b.load));
+    const last = steps.at(-1)?.load.lifted ?? -Infinity;
+    if (!best || best.load.lifted - last < top * SMALLEST_JUMP) return;
+    steps.push({ row: { sets: 1, reps, percent: best.percent, isWarmUp: true }, load: best.load });
   };
-  if (setup.barbell)
-    add(
-      leastBy(candidates, ({ lifted }) => lifted),
-      EMPTY_BAR_REPS,
-    );
+  if (setup.barbell) add(EMPTY_BAR_REPS, ({ lifted }) => lifted);
   for (const { share, reps } of RAMP) {
     add(
-      leastBy(
-        candidates,
-        ({ lifted, plateCount }) => Math.abs(lifted / top - share) + plateCount * PLATE_COST,
-      ),
       reps,
+      ({ lifted, loading }) => Math.abs(lifted / top - share) + (loading?.perSide.length ?? 0) * PLATE_COST,
     );
   }
-  return rows;
+  return steps;
 }

@@ -13,8 +13,9 @@ export interface PlanTarget {
 
 const COPY_SUFFIX = ' copy';
 
-function valuesOf({ name, oneRmSource, oneRm, unit, trainingMaxPercent, rows }: PlanValues): PlanValues {
-  return { name, oneRmSource, oneRm, unit, trainingMaxPercent, rows };
+function valuesOf(plan: PlanValues): PlanValues {
+  const { name, oneRmSource, oneRm, unit, trainingMaxPercent, hasWarmUp, rows } = plan;
+  return { name, oneRmSource, oneRm, unit, trainingMaxPercent, hasWarmUp, rows };
 }
 
 const hasFields = (fields: object): boolean => Object.keys(fields).length > 0;

@@ -13,30 +13,25 @@ export interface PlainBatch {
   bytes: Uint8Array;
 }
 
-const beyondAscii = /[\u0080-\uffff]/;
-
-const byteLength = (text: string): number =>
-  beyondAscii.test(text) ? utf8fromStringLoose(text).length : text.length;
+/** A little over a usual result, so that most batches fit at the first try. */
+const GUESSED_RECORD_BYTES = 270;
 
 /** Ties a batch to its place in the log, so that it opens nowhere else. */
 const placeOf = (format: number, previous: Cursor): Uint8Array =>
   utf8fromString(`${format}:${previous ?? ''}`);
 
-/** As many waiting records as fit, and always one. */
+/** About as many waiting records as fit, and always one. */
 export function cutBatch({ pendingIds, entities }: Store, maxBytes: number): PlainBatch {
   const records: Entity[] = [];
-  const texts: string[] = [];
-  let size = 0;
   for (const id of pendingIds) {
     const record = entities.get(id);
-    if (!record) continue;
-    const text = JSON.stringify(record);
-    size += byteLength(text) + 1;
-    if (size > maxBytes && records.length > 0) break;
-    records.push(record);
-    texts.push(text);
+    if (record && records.push(record) >= maxBytes / GUESSED_RECORD_BYTES) break;
   }
-  return { records, bytes: utf8fromStringLoose(`{"records":[${texts.join(',')}]}`) };
+  for (;;) {
+    const bytes = utf8fromStringLoose(JSON.stringify({ records }));
+    if (bytes.length <= maxBytes || records.length === 1) return { records, bytes };
+    records.length = Math.max(1, Math.floor((records.length * maxBytes) / bytes.length));
+  }
 }
 
 export async function sealBatch(key: CipherKey, bytes: Uint8Array, previous: Cursor): Promise<Batch> {

@@ -1,6 +1,8 @@
 /** What the screens know about sync. */
+import type { Store } from '@/store/store';
 import type { Code } from './code';
 import type { Failure } from './failure';
+import { bookmarkSlot, erasedSlot, unseenCodeSlot, type Link } from './link';
 
 /** Given only for a sync of more than one page or batch. */
 export interface Progress {
@@ -28,4 +30,25 @@ export interface SyncStatus {
   isCodeUnseen: boolean;
   isChangingCode: boolean;
   address: string | undefined;
+}
+
+/** `address` is the one to start with. Once there is a link, its own holds. */
+export function statusOf(
+  activity: Activity,
+  store: Store,
+  link: Link | undefined,
+  address?: string,
+): SyncStatus {
+  const bookmark = store.read(bookmarkSlot);
+  return {
+    activity,
+    waitingChanges: activity.phase === 'off' ? 0 : store.pendingIds.size,
+    syncedAt: bookmark?.syncedAt,
+    unreadableBatches: bookmark?.isMending ? 0 : (bookmark?.unreadableBatches ?? 0),
+    wasErasedElsewhere: store.read(erasedSlot) ?? false,
+    code: link?.vault.code,
+    isCodeUnseen: store.read(unseenCodeSlot) ?? false,
+    isChangingCode: link?.oldVault !== undefined,
+    address: link?.vault.address ?? address,
+  };
 }

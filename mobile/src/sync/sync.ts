@@ -11,7 +11,7 @@ import { bookmarkSlot, erasedSlot, unseenCodeSlot } from './link';
 import type { Cipher, Network, Secret } from './parts';
 import { SavedLink } from './saved-link';
 import { Schedule } from './schedule';
-import type { Activity, SyncStatus } from './status';
+import { statusOf, type Activity, type SyncStatus } from './status';
 import { Turns } from './turns';
 
 export interface SyncParts {
@@ -137,7 +137,9 @@ export class Sync {
   /** The user does not wait for a long sync: it is cut short, and goes on afterwards. */
   private async act(action: (engine: Engine, network: Network) => Promise<void>): Outcome {
     if (!this.mayRun) return { kind: 'stopped' };
+    if (!this.parts.cipher.isAvailable) return { kind: 'no_cipher' };
     this.interrupt();
+    this.showBusy();
     const failure = await this.turns
       .take(async (signal) => action(await this.loadEngine(), this.network(signal)))
       .then(() => undefined, failureOf);
@@ -149,28 +151,27 @@ export class Sync {
   private async run(signal: AbortSignal): Promise<void> {
     if (signal.aborted || !this.mayRun) return;
     this.schedule.cancel();
-    if (this.activity.phase === 'paused') this.publish({ ...this.activity, isRetrying: true });
-    else if (this.activity.phase === 'idle') this.publish({ phase: 'syncing' });
+    this.showBusy();
 
     const activity = await this.attempt(signal).catch((error: unknown): Activity => ({
       phase: 'paused',
       failure: failureOf(error),
       isRetrying: false,
     }));
-    if (signal.aborted) return;
+    if (signal.aborted || !this.mayRun) return;
     if (activity.phase === 'paused') this.schedule.afterFailure(activity.failure);
     else this.schedule.resetBackoff();
     this.publish(activity);
   }
 
   private async attempt(signal: AbortSignal): Promise<Activity> {
+    if (!this.parts.cipher.isAvailable) throw new SyncError('no_cipher');
     await this.link.load();
-    const engine = await this.loadEngine();
     if (!this.link.current) {
       return { phase: 'needs-code', isCodeLost: this.parts.store.read(bookmarkSlot) !== undefined };
     }
     try {
-      await engine.sync(this.network(signal));
+      await (await this.loadEngine()).sync(this.network(signal));
       return { phase: 'idle' };
     } catch (error) {
       if (!isFailure(error, 'erased')) throw error;
@@ -197,6 +198,12 @@ export class Sync {
     if (isSet !== (store.read(slot) ?? false)) void store.commit({ slots: [slot.set(isSet || null)] });
   }
 
+  /** A pause stays a pause until a try has worked, so that Home's line does not blink with each retry. */
+  private showBusy(): void {
+    if (this.activity.phase === 'paused') this.publish({ ...this.activity, isRetrying: true });
+    else if (this.activity.phase === 'idle') this.publish({ phase: 'syncing' });
+  }
+
   private interrupt(): void {
     this.turns.interrupt();
     this.nextRun = undefined;
@@ -211,7 +218,6 @@ export class Sync {
 
   private async loadEngine(): Promise<Engine> {
     const { store, cipher, loadEngine } = this.parts;
-    if (!cipher.isAvailable) throw new SyncError('no_cipher');
     // A browser has to fetch it.
     const { Engine } = await loadEngine().catch(() => Promise.reject(new SyncError('unreachable')));
     this.engine ??= new Engine(store, cipher, this.link, (progress) => {
@@ -233,18 +239,6 @@ export class Sync {
 
   private readStatus(): SyncStatus {
     const { store, chosenAddress } = this.parts;
-    const link = this.link.current;
-    const bookmark = store.read(bookmarkSlot);
-    return {
-      activity: this.activity,
-      waitingChanges: this.activity.phase === 'off' ? 0 : store.pendingIds.size,
-      syncedAt: bookmark?.syncedAt,
-      unreadableBatches: bookmark?.isMending ? 0 : (bookmark?.unreadableBatches ?? 0),
-      wasErasedElsewhere: store.read(erasedSlot) ?? false,
-      code: link?.vault.code,
-      isCodeUnseen: store.read(unseenCodeSlot) ?? false,
-      isChangingCode: link?.oldVault !== undefined,
-      address: link?.vault.address ?? chosenAddress.getState() ?? this.defaultAddress,
-    };
+    return statusOf(this.activity, store, this.link.current, chosenAddress.getState() ?? this.defaultAddress);
   }
 }

@@ -36,6 +36,6 @@ test('a pause gives its reason and the count of waiting changes', () => {
   expect(summarize({ ...status, activity, waitingChanges: 1200 }, '2025-03-06').lines).toEqual([
     'The server did not answer in 10 seconds.',
     '1,200 changes waiting',
-    'Synced today at 18:42',
+    'Last synced today at 18:42',
   ]);
 });

@@ -55,15 +55,16 @@ export interface Summary {
   lines: string[];
 }
 
-function describeLastSync(syncedAt: number, today: Day): string {
+function describeTime(syncedAt: number, today: Day): string {
   const day = formatRecentDay(dayOf(syncedAt), today);
-  return `Synced ${/^\d/.test(day) ? `on ${day}` : day.toLowerCase()} at ${lightFormat(syncedAt, 'HH:mm')}`;
+  return `${/^\d/.test(day) ? `on ${day}` : day.toLowerCase()} at ${lightFormat(syncedAt, 'HH:mm')}`;
 }
 
 export function summarize(status: SyncStatus, today: Day): Summary {
   const { activity, waitingChanges, syncedAt, unreadableBatches } = status;
   const waiting = waitingChanges > 0 ? [`${formatCount(waitingChanges, 'change')} waiting`] : [];
-  const lastSync = syncedAt === undefined ? [] : [describeLastSync(syncedAt, today)];
+  const verb = activity.phase === 'idle' && waitingChanges === 0 ? 'Synced' : 'Last synced';
+  const lastSync = syncedAt === undefined ? [] : [`${verb} ${describeTime(syncedAt, today)}`];
 
   switch (activity.phase) {
     case 'off':

@@ -28,6 +28,8 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => undefined),
 }));
 // The stock mock returns zeros, on which a test of ids or of sealing would pass for no reason.
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => jest.requireActual('./native-aes'));
 jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto/build/aes'),
   getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
 }));

@@ -8,12 +8,20 @@ import { Section } from '@/components/section';
 import { Line } from '@/components/stack';
 import { notify } from '@/components/toast';
 import type { LiftSetup } from '@/domain/equipment';
-import { addRow, withTemplate, withWarmUp, type PlanDraft, type RowDraft } from '@/domain/plan-draft';
-import { planWarmUp, type PlanReview } from '@/domain/plan-review';
+import {
+  addRow,
+  withTemplate,
+  withWarmUp,
+  withWarmUpAsRows,
+  type PlanDraft,
+  type RowDraft,
+} from '@/domain/plan-draft';
+import type { PlanReview } from '@/domain/plan-review';
 import type { PlanTemplate } from '@/domain/plan-templates';
 import { space } from '@/theme/tokens';
 import { PlanRowItem } from './plan-row-item';
 import { TemplateSheet } from './template-sheet';
+import { WarmUpRow } from './warm-up-row';
 
 interface PlanRowsProps {
   draft: PlanDraft;
@@ -41,15 +49,24 @@ export function PlanRows({ draft, review, setup, onChange }: PlanRowsProps): Rea
     notify('Rows replaced', { undo: () => onChange((current) => ({ ...current, ...replaced })) });
   };
 
-  const addWarmUp = (): void => {
-    const warmUp = planWarmUp(review, setup);
-    if (warmUp.ok) changeRows((rows) => withWarmUp(rows, warmUp.value));
-    else notify(warmUp.error, { tone: 'danger' });
-  };
-
   return (
     <Section title={draft.name || 'Sets'}>
       <Card>
+        {review.warmUp && (
+          <WarmUpRow
+            warmUp={review.warmUp}
+            unit={draft.max.unit}
+            onEdit={(steps) =>
+              onChange((current) =>
+                withWarmUpAsRows(
+                  current,
+                  steps.map(({ row }) => row),
+                ),
+              )
+            }
+            onRemove={() => onChange((current) => ({ ...current, hasWarmUp: false }))}
+          />
+        )}
         {review.rows.length === 0 && (
           <Row title="No sets yet" detail="Add a row of sets × reps @ percent, or start from a template." />
         )}
@@ -77,12 +94,8 @@ export function PlanRows({ draft, review, setup, onChange }: PlanRowsProps): Rea
           />
         </Line>
       </Card>
-      {draft.rows.length > 0 && (
-        <Button
-          preset="inline"
-          label={draft.rows.some(({ isWarmUp }) => isWarmUp) ? 'Redo warm-up' : 'Add warm-up'}
-          onPress={addWarmUp}
-        />
+      {draft.rows.length > 0 && !draft.hasWarmUp && (
+        <Button preset="inline" label="Add warm-up" onPress={() => onChange(withWarmUp)} />
       )}
     </Section>
   );

@@ -16,7 +16,7 @@ export function startBackup(sync: Sync): void {
 }
 
 export function uploadAgain(sync: Sync): void {
-  report(sync.uploadAgain());
+  report(sync.uploadAgain(), 'Uploading again');
 }
 
 export function askToChangeCode(sync: Sync): void {

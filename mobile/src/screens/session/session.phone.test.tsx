@@ -1,0 +1,86 @@
+import { fireEvent } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import ExpoKeepAwake from 'expo-keep-awake/src/ExpoKeepAwake';
+import { dayOf } from '@/domain/day';
+import {
+  createLift,
+  fill,
+  installApp,
+  launchApp,
+  logResult,
+  openTab,
+  pass,
+  screen,
+  services,
+  tap,
+} from '@/testing/phone';
+
+const logged = () =>
+  [...services().store.entities.values()].filter(
+    (entity) => entity.kind === 'result' && entity.source === 'session',
+  );
+
+async function setDone() {
+  await pass(400);
+  await tap('Set done');
+}
+
+beforeEach(async () => {
+  await installApp();
+  await createLift();
+  await logResult({ Load: '140', Reps: '1' });
+  await tap('Plan Session');
+  expect(screen.getByText('7 days free, then €19.99 a year')).toBeOnTheScreen();
+  await tap('Start free trial');
+  await tap('Templates');
+  await tap(/^5\/3\/1 week 1/);
+  await tap('Start');
+});
+
+test('a 5/3/1 day survives a killed app and a night, and is logged once on the day it was done', async () => {
+  const firstDay = dayOf(Date.now());
+  await setDone();
+  await setDone();
+  expect(Haptics.impactAsync).toHaveBeenCalledTimes(2);
+
+  const tomorrow = Date.now() + 24 * 3600_000;
+  await launchApp();
+  jest.setSystemTime(tomorrow);
+  await openTab('Plans');
+  await tap('Continue');
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+  expect(screen.getByText('Take off 2.5 and 10, put on 15, 2.5 and 1.25')).toBeOnTheScreen();
+  await setDone();
+  fill({ Reps: '8' });
+  await setDone();
+
+  await pass(400);
+  await tap('Finish');
+  const button = screen.getByRole('button', { name: 'Log as results' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await pass();
+  expect(screen.getByText('3 results logged')).toBeOnTheScreen();
+
+  await launchApp();
+  expect(logged()).toMatchObject([
+    { load: 82.5, reps: 5, date: firstDay },
+    { load: 95, reps: 5, date: firstDay },
+    { load: 107.5, reps: 8, date: dayOf(tomorrow) },
+  ]);
+});
+
+test('rest is counted from the tick, also through time that the app slept', async () => {
+  await setDone();
+  jest.setSystemTime(Date.now() + 83_000);
+  await pass(1000);
+  expect(screen.getByText('Rest 1:24')).toBeOnTheScreen();
+});
+
+test('the screen stays awake only while the session shows', async () => {
+  expect(ExpoKeepAwake.activate).toHaveBeenCalledTimes(1);
+  expect(ExpoKeepAwake.deactivate).not.toHaveBeenCalled();
+  await tap('More');
+  await tap('Plate calculator');
+  expect(ExpoKeepAwake.deactivate).toHaveBeenCalledTimes(1);
+});

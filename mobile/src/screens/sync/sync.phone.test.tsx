@@ -1,0 +1,156 @@
+import { act, fireEvent } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+import * as Clipboard from 'expo-clipboard';
+import * as SecureStore from 'expo-secure-store';
+import { AppState } from 'react-native';
+import { cipher } from '@/platform/cipher';
+import { addMovement } from '@/store/testing/test-store';
+import { openBatch } from '@/sync/batch';
+import firstFormat from '@/sync/fixtures/format-1.json';
+import { writeInvitation } from '@/sync/invitation';
+import { sealingKeyOf } from '@/sync/keys';
+import { ADDRESS, Device } from '@/sync/testing/device';
+import { joinWith, startBackup } from '@/sync/testing/pairing';
+import {
+  createLift,
+  fill,
+  installApp,
+  launchApp,
+  openTab,
+  pass,
+  screen,
+  services,
+  tap,
+} from '@/testing/phone';
+import { createStandIn, type StandIn } from '../../../../server/src/testing/stand-in';
+
+const mockKeychain = new Map<string, string>();
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
+  getItemAsync: async (key) => mockKeychain.get(key) ?? null,
+  setItemAsync: jest.fn(async (key, value) => void mockKeychain.set(key, value)),
+  deleteItemAsync: async (key) => void mockKeychain.delete(key),
+}));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+}));
+
+let server: StandIn;
+
+beforeEach(async () => {
+  server = createStandIn();
+  global.fetch = jest.fn(server.fetch);
+  mockKeychain.clear();
+  await installApp();
+});
+
+async function turnOn() {
+  await openTab('Settings');
+  await tap('Cloud Sync');
+  await tap('Cloud sync', 'switch');
+}
+
+async function startOnThisPhone() {
+  await turnOn();
+  await tap('Start a new backup');
+  fill({ 'Server address': 'sync.test' });
+  await tap('Save');
+  return services().sync.status.getState().code!;
+}
+
+const scan = (data: string) => fireEvent(screen.getByLabelText('Camera'), 'barcodeScanned', { data });
+
+test("the phone's cipher opens a batch of version 1.0", async () => {
+  const key = await cipher.importKey(sealingKeyOf(firstFormat.words));
+  expect(await openBatch(key, firstFormat.batch)).toEqual(firstFormat.records);
+});
+
+test('a phone with no address asks for one, backs up, and shows a code that restores the log', async () => {
+  await createLift();
+  await launchApp();
+  expect(fetch).not.toHaveBeenCalled();
+  const code = await startOnThisPhone();
+  expect(screen.getByText('Up to date')).toBeOnTheScreen();
+  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith('sync', expect.stringContaining(code), {
+    keychainAccessible: 'this device only',
+  });
+
+  expect(screen.getByText('Write it down: it is the only key')).toBeOnTheScreen();
+  await tap('Show sync code');
+  expect(screen.UNSAFE_getByProps({ value: writeInvitation(code, ADDRESS) })).toBeTruthy();
+  await tap('Copy');
+  expect(Clipboard.setStringAsync).toHaveBeenCalledWith(code);
+  await tap('Close');
+  expect(screen.getByText('Adds a device or restores your log')).toBeOnTheScreen();
+
+  const tablet = await joinWith(await Device.launch({ fetch: server.fetch }), code);
+  expect(tablet.store.index.groups()).toMatchObject([{ movement: { name: 'Back Squat' } }]);
+});
+
+test('a phone joins by scanning, and takes what is new when it comes to the foreground', async () => {
+  const tablet = await Device.launch({ fetch: server.fetch });
+  addMovement(tablet.store, 'Deadlift');
+  await startBackup(tablet);
+
+  await turnOn();
+  await tap('Enter sync code');
+  await tap('Scan QR code');
+  scan('https://example.org/menu');
+  expect(screen.getByText('That QR code is not a sync code.')).toBeOnTheScreen();
+  scan(writeInvitation(tablet.status.code!, ADDRESS));
+  expect(screen.queryByLabelText('Camera')).toBeNull();
+  expect(screen.getByLabelText('Server address')).toHaveDisplayValue(ADDRESS);
+  expect(fetch).not.toHaveBeenCalled();
+  await tap('Join');
+  await tap('Back');
+  await openTab('Home');
+  expect(screen.getByText('Deadlift')).toBeOnTheScreen();
+
+  addMovement(tablet.store, 'Snatch');
+  await tablet.sync.syncNow();
+  await act(async () =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
+  );
+  await pass();
+  expect(screen.getByText('Snatch')).toBeOnTheScreen();
+});
+
+test('a refused camera says what to do', async () => {
+  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValueOnce({ granted: false });
+  await turnOn();
+  await tap('Enter sync code');
+  await tap('Scan QR code');
+  expect(screen.getByText(/may not use the camera/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Camera')).toBeNull();
+});
+
+test('a server that does not answer shows "Sync paused" on Home, and the app goes on working', async () => {
+  await startOnThisPhone();
+  server.fault = 'timeout';
+  await launchApp();
+  await createLift();
+  await tap('Back');
+  await pass(10_000);
+  await tap('Sync paused');
+  expect(screen.getByText('The server did not answer in 10 seconds.')).toBeOnTheScreen();
+  expect(screen.getByText('1 change waiting')).toBeOnTheScreen();
+
+  server.fault = undefined;
+  await tap('Sync now');
+  expect(screen.getByText('Up to date')).toBeOnTheScreen();
+});
+
+test('a phone restored without its keychain asks for the code', async () => {
+  const code = await startOnThisPhone();
+  mockKeychain.clear();
+  await launchApp();
+  await tap('Sync paused');
+  expect(screen.getByText(/no longer on this device/)).toBeOnTheScreen();
+  await tap('Enter sync code');
+  fill({ 'Sync code': code });
+  await tap('Join');
+  expect(screen.getByText('Up to date')).toBeOnTheScreen();
+  expect(server.snapshot().size).toBe(1);
+});
