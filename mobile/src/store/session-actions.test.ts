@@ -76,7 +76,7 @@ test('another session replaces the one under way only when told to', async () =>
 
 test('sets are not lost when their movement was deleted meanwhile', async () => {
   const { store, log } = await underWay();
-  await deleteMovement(store, log());
+  await deleteMovement(store, log().movement.id);
   await logSession(store);
   expect(log().results).toHaveLength(3);
 });
