@@ -1,6 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import ExpoKeepAwake from 'expo-keep-awake/src/ExpoKeepAwake';
 import { dayOf } from '@/domain/day';
 import {
   createLift,
@@ -14,6 +13,16 @@ import {
   services,
   tap,
 } from '@/testing/phone';
+
+const mockWakeLocks = new Set();
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () =>
+    jest.requireActual('react').useEffect(() => {
+      const lock = {};
+      mockWakeLocks.add(lock);
+      return () => void mockWakeLocks.delete(lock);
+    }, []),
+}));
 
 const logged = () =>
   [...services().store.entities.values()].filter(
@@ -78,9 +87,8 @@ test('rest is counted from the tick, also through time that the app slept', asyn
 });
 
 test('the screen stays awake only while the session shows', async () => {
-  expect(ExpoKeepAwake.activate).toHaveBeenCalledTimes(1);
-  expect(ExpoKeepAwake.deactivate).not.toHaveBeenCalled();
+  expect(mockWakeLocks.size).toBe(1);
   await tap('More');
   await tap('Plate calculator');
-  expect(ExpoKeepAwake.deactivate).toHaveBeenCalledTimes(1);
+  expect(mockWakeLocks.size).toBe(0);
 });
