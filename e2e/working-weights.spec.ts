@@ -89,7 +89,7 @@ test('with no plates at all, a row says so and the session lifts the bar', async
 
 test('the calculator adds up tapped plates in both units', async ({ lifter }) => {
   await openPlanner(lifter);
-  await lifter.openTab('Plans');
+  await lifter.openTab('Settings');
   await lifter.tap('Plate calculator');
   for (const plate of [20, 25, 20]) await lifter.tap(`Put on ${plate} kg`);
   await expect(lifter.text('150 kg')).toBeVisible();
