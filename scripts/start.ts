@@ -1,8 +1,8 @@
 /** Runs the app in development beside a sync server: in a browser on loopback, or with `phone` for Expo Go on the local network. */
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { expo, root } from './expo';
 
 function localNetworkAddress(): string {
@@ -23,9 +23,12 @@ async function start(isForPhone: boolean): Promise<void> {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   server.on('exit', (code) => process.exit(code ?? 0));
-  const [greeting] = (await once(server.stdout, 'data')) as [Buffer];
-  server.stdout.resume();
-  const syncUrl = /http:\S+/.exec(String(greeting))?.[0] ?? '';
+  const syncUrl = await new Promise<string>((resolve) => {
+    createInterface(server.stdout).on('line', (line) => {
+      const [, url] = /^Listening on (\S+)/.exec(line) ?? [];
+      if (url) resolve(url);
+    });
+  });
   console.log(`Sync server: ${syncUrl}`);
 
   const hasDisplay =

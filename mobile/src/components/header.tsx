@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/theme/tokens';
 import { Line } from './stack';
 import { Text } from './text';
@@ -23,7 +23,7 @@ export function Header({ title, leading, actions }: HeaderProps): ReactElement {
       >
         {title}
       </Text>
-      <Line style={[styles.side, styles.end]}>{actions}</Line>
+      <Line style={[styles.side, styles.end]}>{actions || <View style={styles.blank} />}</Line>
     </Line>
   );
 }
@@ -31,6 +31,8 @@ export function Header({ title, leading, actions }: HeaderProps): ReactElement {
 const styles = StyleSheet.create({
   header: { minHeight: size.button, paddingHorizontal: space.inset, paddingVertical: space.tight },
   side: { flexGrow: 1, minWidth: size.touch },
+  /** As wide as the leading button, so that the title is centred. */
+  blank: { width: size.touch },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   centred: { textAlign: 'center' },
