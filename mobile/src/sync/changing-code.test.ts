@@ -1,6 +1,6 @@
 import { addResult } from '@/store/testing/test-store';
 import { ADDRESS } from './testing/device';
-import { loadsOf, pair, recordsOf, syncAll } from './testing/pairing';
+import { addLongResults, loadsOf, pair, recordsOf, syncAll } from './testing/pairing';
 
 /** The tablet has pushed 110 kg, which the phone has yet to pull. */
 async function pairWithUnseenResult() {
@@ -100,6 +100,18 @@ test('erasing in the middle of the change erases both vaults', async () => {
   await phone.sync.changeCode();
   await phone.sync.syncNow();
   phone.isOffline = false;
+  await phone.sync.erase();
+  expect([...server.snapshot().values()].map(({ erased }) => erased)).toEqual([true, true]);
+});
+
+test('a change that cannot end, because even the current log does not fit, can still be erased', async () => {
+  const { server, phone, squatId } = await pair({ limits: { vaultBytes: 10_000 } });
+  await addLongResults(phone, squatId, 20);
+  await phone.sync.changeCode();
+  await phone.sync.syncNow();
+  expect(phone.state).toBe('vault_full');
+  expect([...server.snapshot().values()][0]!.batches).toHaveLength(1);
+
   await phone.sync.erase();
   expect([...server.snapshot().values()].map(({ erased }) => erased)).toEqual([true, true]);
 });

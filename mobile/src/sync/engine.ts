@@ -2,7 +2,7 @@
 import type { Store } from '@/store/store';
 import { newCode, parseCode } from './code';
 import { Exchange } from './exchange';
-import { isFailure, SyncError } from './failure';
+import { SyncError } from './failure';
 import { fetchServerId } from './http';
 import type { Link, VaultAccess } from './link';
 import type { Cipher, Network } from './parts';
@@ -27,7 +27,7 @@ export class Engine {
     await this.exchange.bindTo(link);
     const vault = await this.open(network, 'vault', link.vault);
     if (link.oldVault) {
-      await this.exchange.moveOut(await this.open(network, 'oldVault', link.oldVault), vault);
+      await this.exchange.eraseOld(await this.open(network, 'oldVault', link.oldVault), vault);
       await this.link.save({ vault: this.link.require().vault });
     } else {
       await this.exchange.level(vault);
@@ -73,13 +73,9 @@ export class Engine {
   }
 
   async erase(network: Network): Promise<void> {
-    if (this.link.require().oldVault) {
-      await this.sync(network).catch((error: unknown) => {
-        if (!isFailure(error, 'erased')) throw error;
-      });
-    }
     const link = this.link.require();
     await this.exchange.bindTo(link);
+    if (link.oldVault) await this.exchange.eraseOld(await this.open(network, 'oldVault', link.oldVault));
     await this.exchange.erase(await this.open(network, 'vault', link.vault));
   }
 

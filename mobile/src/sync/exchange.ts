@@ -23,6 +23,25 @@ async function racing(step: () => Promise<void>): Promise<void> {
   }
 }
 
+/** A server that was restored from a backup does not know the cursor, and may lack what it once had. */
+async function pullOrRestart(pull: () => Promise<void>, restart: () => Promise<unknown>): Promise<void> {
+  try {
+    await pull();
+  } catch (error) {
+    if (!isFailure(error, 'reset')) throw error;
+    await restart();
+    await pull();
+  }
+}
+
+async function unlessGone(step: () => Promise<void>): Promise<void> {
+  try {
+    await step();
+  } catch (error) {
+    if (!isFailure(error, 'erased', 'unknown_vault')) throw error;
+  }
+}
+
 export class Exchange {
   /** Halved when a push is too much for the link or the server, until the backlog is through. */
   private batchBytes: number = limits.batchBytes;
@@ -60,18 +79,18 @@ export class Exchange {
     });
   }
 
-  /** Erases the old vault, at a head up to which the new one is known to hold everything. */
-  async moveOut(oldVault: Vault, vault: Vault): Promise<void> {
+  /** Erases the old vault at a head up to which this device, and `successor` if there is one, hold everything. */
+  async eraseOld(oldVault: Vault, successor?: Vault): Promise<void> {
     await racing(async () => {
-      await this.unlessGone(() => this.pullOld(oldVault));
-      await this.level(vault);
-      await this.unlessGone(() => oldVault.erase(this.bookmark.oldVaultCursor ?? null));
+      await unlessGone(() => this.pullOld(oldVault));
+      if (successor) await this.level(successor);
+      await unlessGone(() => oldVault.erase(this.bookmark.oldVaultCursor ?? null));
     });
   }
 
   /** Pulls first, so that what only the cloud copy held stays on this device. */
   async erase(vault: Vault): Promise<void> {
-    await this.unlessGone(() =>
+    await unlessGone(() =>
       racing(async () => {
         await this.pull(vault);
         await vault.erase(this.store.cursor);
@@ -98,7 +117,7 @@ export class Exchange {
           { unreadableBatches: earlier + unreadableBatches },
         );
       });
-    await this.pullOrRestart(pullPages, () => this.commit({ restartsSync: true }, { unreadableBatches: 0 }));
+    await pullOrRestart(pullPages, () => this.commit({ restartsSync: true }, { unreadableBatches: 0 }));
   }
 
   private async pullOld(oldVault: Vault): Promise<void> {
@@ -106,18 +125,7 @@ export class Exchange {
       oldVault.pull(this.bookmark.oldVaultCursor ?? null, ({ records, cursor }) =>
         this.commit({ inOldVault: records }, { oldVaultCursor: cursor }),
       );
-    await this.pullOrRestart(pullPages, () => this.commit({}, { oldVaultCursor: null }));
-  }
-
-  /** A server that was restored from a backup does not know the cursor, and may lack what it once had. */
-  private async pullOrRestart(pull: () => Promise<void>, restart: () => Promise<unknown>): Promise<void> {
-    try {
-      await pull();
-    } catch (error) {
-      if (!isFailure(error, 'reset')) throw error;
-      await restart();
-      await pull();
-    }
+    await pullOrRestart(pullPages, () => this.commit({}, { oldVaultCursor: null }));
   }
 
   private async push(vault: Vault): Promise<void> {
@@ -140,14 +148,6 @@ export class Exchange {
       }
     }
     this.batchBytes = limits.batchBytes;
-  }
-
-  private async unlessGone(step: () => Promise<void>): Promise<void> {
-    try {
-      await step();
-    } catch (error) {
-      if (!isFailure(error, 'erased', 'unknown_vault')) throw error;
-    }
   }
 
   private get bookmark(): Bookmark {

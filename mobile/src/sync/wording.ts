@@ -102,7 +102,7 @@ export function summarize(status: SyncStatus, today: Day): Summary {
     case 'idle':
       if (unreadableBatches > 0) {
         const advice =
-          'Nothing was deleted. To mend it, choose Upload again on a device that has the whole log.';
+          'Nothing was deleted. To mend it, choose Upload again on a device that has the whole log, and then on this one.';
         return {
           title: 'Part of the cloud copy is unreadable',
           mood: 'warning',

@@ -31,6 +31,7 @@ export function SyncScreen(): ReactElement {
   const isOn = activity.phase !== 'off';
   const isLinked = isOn && status.code !== undefined;
   const needsSetup = activity.phase === 'needs-code';
+  const isPaused = activity.phase === 'paused';
   const remedy = remedyFor(status);
 
   const enterCode = (): void => showOverlay(<JoinSheet />);
@@ -62,7 +63,7 @@ export function SyncScreen(): ReactElement {
             onPress={start}
           />
         )}
-        {needsSetup && (
+        {(needsSetup || (isPaused && !isLinked)) && (
           <ActionRow
             title="Enter sync code"
             detail="Restores your log, or joins another device"
@@ -70,9 +71,7 @@ export function SyncScreen(): ReactElement {
             onPress={enterCode}
           />
         )}
-        {(isLinked || activity.phase === 'paused') && (
-          <ActionRow title="Sync now" onPress={() => void sync.syncNow()} />
-        )}
+        {(isLinked || isPaused) && <ActionRow title="Sync now" onPress={() => void sync.syncNow()} />}
       </Card>
 
       {isLinked && (
@@ -99,6 +98,7 @@ export function SyncScreen(): ReactElement {
             <ActionRow
               title="Enter sync code"
               detail="Switches to another backup"
+              isDisabled={isChangingCode}
               icon="forward"
               onPress={enterCode}
             />
