@@ -9,7 +9,7 @@ test('5 × 5 at 80% of 140 kg is 112.5 kg, loaded 25 + 20 + 1.25, live as it is 
   await lifter.tap('Add row');
   await lifter.fill({ Sets: '5', Reps: '5', Percent: '8' });
   await expect(lifter.text('Bar only')).toBeVisible();
-  await lifter.field('Percent').press('0');
+  await lifter.fill({ Percent: '80' });
   await expect(lifter.text('112.5 kg')).toBeVisible();
   await expect(lifter.text('25 + 20 + 1.25 per side')).toBeVisible();
   await lifter.expectAccessible();
@@ -104,4 +104,12 @@ test('a saved plan is named, duplicated, deleted with Undo, and keeps its max un
   await expect(lifter.text('112.5 kg')).toBeVisible();
   await lifter.tap('Update to PR 150 kg');
   await expect(lifter.text('120 kg')).toBeVisible();
+});
+
+test('removing the open row opens no other', async ({ lifter }) => {
+  await lifter.tap('Add row');
+  await lifter.tap('Remove row');
+  await chooseTemplate(lifter, '5 × 5');
+  await expect(lifter.text('112.5 kg')).toBeVisible();
+  await expect(lifter.field('Percent')).toHaveCount(0);
 });

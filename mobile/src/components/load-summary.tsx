@@ -25,15 +25,15 @@ export function LoadSummary({ caption, load, setup: { unit, barbell } }: LoadSum
         <View style={flex.fill}>
           <Text preset="quiet">{caption}</Text>
           <Text preset="value">{load ? formatWeight({ value: load.weight, unit }) : `– ${unit}`}</Text>
-          {loading && (
-            <Text preset="quiet" tone="text">
-              {formatPlates(loading.perSide)}
-              {loading.perSide.length > 0 && ' per side'}
-            </Text>
-          )}
         </View>
         {loading && barbell && <Sleeve perSide={loading.perSide} barbell={barbell} scale="small" />}
       </Line>
+      {loading && (
+        <Text preset="quiet" tone="text">
+          {formatPlates(loading.perSide)}
+          {loading.perSide.length > 0 && ' per side'}
+        </Text>
+      )}
       {isUnderBar && (
         <Text preset="quiet">The empty bar is {formatWeight({ value: loading.total, unit })}</Text>
       )}

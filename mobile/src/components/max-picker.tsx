@@ -28,6 +28,15 @@ interface MaxPickerProps {
   children?: ReactNode;
 }
 
+/** A line of explanation under the picker's parts. */
+export function Note({ children }: { children?: string }): ReactElement {
+  return (
+    <Text preset="small" style={styles.note}>
+      {children}
+    </Text>
+  );
+}
+
 /** Where the one-rep max comes from, and what it is. */
 export function MaxPicker({ draft, bests, onChange, error, children }: MaxPickerProps): ReactElement {
   const { source, held, typed, unit } = draft;
@@ -44,11 +53,7 @@ export function MaxPicker({ draft, bests, onChange, error, children }: MaxPicker
         value={source}
         onChange={(chosen) => chosen !== source && onChange(withSource(draft, chosen, bests))}
       />
-      {missing.length > 0 && (
-        <Text preset="small" style={styles.note}>
-          {missingSourceNote(bests)}
-        </Text>
-      )}
+      {missing.length > 0 && <Note>{missingSourceNote(bests)}</Note>}
       <Panel isRecessed={held !== undefined} style={styles.panel}>
         <Line isSpread style={styles.line}>
           {held ? (

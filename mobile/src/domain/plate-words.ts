@@ -1,4 +1,5 @@
 /** A loaded bar in words. They always stand beside the drawing. */
+import type { Barbell } from './equipment';
 import { formatWeight } from './format';
 import type { Loading } from './plates';
 import type { LoadUnit } from './units';
@@ -39,4 +40,8 @@ export function describePlateChange(from: readonly number[], to: readonly number
   const on = listed(to.slice(kept));
   if (off) return on ? `Take off ${off}, put on ${on}` : `Take off ${off}`;
   return on ? `Put on ${on}` : 'Same as the last set';
+}
+
+export function describeBar({ bar, collars, unit }: Barbell): string {
+  return `${bar} ${unit} bar${collars > 0 ? ', collars' : ''}`;
 }

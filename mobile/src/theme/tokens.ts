@@ -70,7 +70,7 @@ export const size = {
   chartLine: 2.5,
   chartDot: 5,
   switchTrack: { width: 50, height: 30 },
-  sleeve: { small: { width: '40%', height: 56 }, large: { width: '100%', height: 108 } },
+  sleeve: { small: { width: '38%', height: 50 }, large: { width: '100%', height: 108 } },
   plateSwatch: { width: 8, height: 28 },
   checkbox: 32,
   maxField: 140,

@@ -11,6 +11,7 @@ import { Line } from '@/components/stack';
 import { Text } from '@/components/text';
 import { formatWeight, weightReading } from '@/domain/format';
 import { calculate, type CalculatorInput } from '@/domain/plate-calculator';
+import { describeBar } from '@/domain/plate-words';
 import { useAccess } from '@/hooks/use-access';
 import { useEquipment } from '@/hooks/use-equipment';
 import { useUnits } from '@/hooks/use-units';
@@ -28,7 +29,6 @@ export function CalculatorScreen(): ReactElement {
 
   const calculation = calculate(input, barbell);
   const total = { value: calculation.total, unit };
-  const collars = barbell.collars > 0 ? ', collars' : '';
 
   return (
     <Screen title="Plate calculator" parent="/settings">
@@ -42,7 +42,7 @@ export function CalculatorScreen(): ReactElement {
         />
         <Button
           preset="chip"
-          label={`${barbell.bar} ${unit} bar${collars}`}
+          label={describeBar(barbell)}
           onPress={() => router.navigate({ pathname: '/equipment', params: { unit } })}
         />
       </Line>

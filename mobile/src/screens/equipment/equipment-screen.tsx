@@ -79,7 +79,9 @@ export function EquipmentScreen(): ReactElement {
       parent="/settings"
       footer={
         <>
-          <ErrorText>{saveError ?? errors.bar ?? errors.collars ?? errors.step ?? errors.plates}</ErrorText>
+          <ErrorText>
+            {showsErrors && !form.ok ? 'Not saved: correct the marked field.' : saveError}
+          </ErrorText>
           <Button label="Save" onPress={save} />
         </>
       }
@@ -92,8 +94,10 @@ export function EquipmentScreen(): ReactElement {
         {field('bar', 'Bar weight')}
         {field('collars', 'Collars (pair)')}
       </Line>
+      <ErrorText>{errors.bar ?? errors.collars}</ErrorText>
       <Line>{field('step', 'Rounding step')}</Line>
-      <PlateList key={unit} draft={draft} onChange={change} />
+      <ErrorText>{errors.step}</ErrorText>
+      <PlateList key={unit} draft={draft} error={errors.plates} onChange={change} />
     </Screen>
   );
 }

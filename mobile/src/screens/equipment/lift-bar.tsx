@@ -10,6 +10,7 @@ import { Sheet } from '@/components/sheet';
 import type { Movement } from '@/domain/entities';
 import type { LiftSetup } from '@/domain/equipment';
 import { readMeasure } from '@/domain/equipment-draft';
+import { describeBar } from '@/domain/plate-words';
 import type { LoadUnit } from '@/domain/units';
 import { useEquipment } from '@/hooks/use-equipment';
 import { useServices } from '@/hooks/use-services';
@@ -94,11 +95,10 @@ export function LiftBarChip({
   movement: Movement;
   setup: LiftSetup;
 }): ReactElement {
-  const collars = barbell?.collars ? ', collars' : '';
   return (
     <Button
       preset="chip"
-      label={barbell ? `${barbell.bar} ${unit} bar${collars}` : 'No bar'}
+      label={barbell ? describeBar(barbell) : 'No bar'}
       onPress={() => showOverlay(<LiftBarSheet movement={movement} unit={unit} />)}
     />
   );

@@ -22,16 +22,19 @@ import { size } from '@/theme/tokens';
 
 interface PlateListProps {
   draft: EquipmentDraft;
+  /** From trying to save with a size that cannot be added. */
+  error?: string;
   onChange: (changes: Partial<EquipmentDraft>) => void;
 }
 
-export function PlateList({ draft, onChange }: PlateListProps): ReactElement {
+export function PlateList({ draft, error: saveError, onChange }: PlateListProps): ReactElement {
   const { unit, plates, newPlate } = draft;
-  const [error, setError] = useState<string>();
+  const [addError, setAddError] = useState<string>();
+  const error = addError ?? saveError;
 
   const add = (): void => {
     const added = addNewPlate(draft);
-    setError(added.ok ? undefined : added.error);
+    setAddError(added.ok ? undefined : added.error);
     if (added.ok) onChange({ plates: added.value, newPlate: '' });
   };
 
@@ -78,7 +81,7 @@ export function PlateList({ draft, onChange }: PlateListProps): ReactElement {
           value={newPlate}
           isInvalid={error !== undefined}
           onChangeText={(text) => {
-            setError(undefined);
+            setAddError(undefined);
             onChange({ newPlate: text });
           }}
           onSubmitEditing={add}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
-import { MaxPicker } from '@/components/max-picker';
+import { MaxPicker, Note } from '@/components/max-picker';
 import type { LiftSetup } from '@/domain/equipment';
+import { formatDerived } from '@/domain/format';
 import { describeMax, movedMax, withSource } from '@/domain/one-rep-max';
 import type { PlanDraft } from '@/domain/plan-draft';
 import type { PlanReview } from '@/domain/plan-review';
@@ -47,6 +48,9 @@ export function PlanMax({
         />
         <LiftBarChip movement={movement} setup={setup} />
       </MaxPicker>
+      {review.base !== undefined && trainingMaxPercent !== '100' && (
+        <Note>{`Percentages are of ${formatDerived(review.base)} ${max.unit}, the training max.`}</Note>
+      )}
       {moved && (
         <Button
           preset="inline"

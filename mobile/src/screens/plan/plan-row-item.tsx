@@ -28,6 +28,8 @@ interface PlanRowItemProps {
   isLast: boolean;
   setup: LiftSetup;
   isOpen: boolean;
+  /** It was opened by being added, so typing comes next. */
+  isNew?: boolean;
   onToggle: () => void;
   onChangeRows: (change: (rows: readonly RowDraft[]) => RowDraft[]) => void;
 }
@@ -40,12 +42,13 @@ const fieldLabels: [RowField, string][] = [
 
 /** A row with its weight and plates. It opens in place, so they can be watched while it is typed. */
 export function PlanRowItem(props: PlanRowItemProps): ReactElement {
-  const { review, index, isLast, setup, isOpen, onToggle, onChangeRows } = props;
+  const { review, index, isLast, setup, isOpen, isNew, onToggle, onChangeRows } = props;
   const { draft, load, errors } = review;
 
   const edit = (changes: Partial<RowDraft>): void => onChangeRows((rows) => editRow(rows, draft, changes));
   const moveTo = (place: number): void => onChangeRows((rows) => placeRow(rows, draft, place));
   const remove = (): void => {
+    onToggle();
     onChangeRows((rows) => removeRow(rows, draft));
     notify('Row removed', { undo: () => onChangeRows((rows) => restoreRow(rows, draft, index)) });
   };
@@ -61,6 +64,7 @@ export function PlanRowItem(props: PlanRowItemProps): ReactElement {
             <NumberField
               key={field}
               isSmall
+              autoFocus={isNew && field === 'sets'}
               isWhole={field !== 'percent'}
               label={label}
               value={draft[field]}

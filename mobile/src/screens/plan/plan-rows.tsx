@@ -32,18 +32,19 @@ interface PlanRowsProps {
 }
 
 export function PlanRows({ draft, review, setup, onChange }: PlanRowsProps): ReactElement {
-  const [openKey, setOpenKey] = useState<number>();
+  const [open, setOpen] = useState<{ draftKey?: number; isNew?: boolean }>({});
   const changeRows = (change: (rows: readonly RowDraft[]) => RowDraft[]): void =>
     onChange((current) => ({ ...current, rows: change(current.rows) }));
 
   const add = (): void => {
     const rows = addRow(draft.rows);
     changeRows(() => rows);
-    setOpenKey(rows.at(-1)?.draftKey);
+    setOpen({ draftKey: rows.at(-1)?.draftKey, isNew: true });
   };
 
   const applyTemplate = (template: PlanTemplate): void => {
-    const { max, ...replaced } = draft;
+    const { max, hasWarmUp, ...replaced } = draft;
+    setOpen({});
     onChange((current) => withTemplate(current, template));
     if (replaced.rows.length === 0) return;
     notify('Rows replaced', { undo: () => onChange((current) => ({ ...current, ...replaced })) });
@@ -79,8 +80,9 @@ export function PlanRows({ draft, review, setup, onChange }: PlanRowsProps): Rea
               index={index}
               isLast={index === review.rows.length - 1}
               setup={setup}
-              isOpen={draftKey === openKey}
-              onToggle={() => setOpenKey(draftKey === openKey ? undefined : draftKey)}
+              isOpen={draftKey === open.draftKey}
+              isNew={open.isNew}
+              onToggle={() => setOpen(draftKey === open.draftKey ? {} : { draftKey })}
               onChangeRows={changeRows}
             />
           );
