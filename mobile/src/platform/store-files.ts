@@ -1,16 +1,6 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { Files } from '@/store/files';
-
-/** Through a handle: on iOS, `write(text, { append: true })` meets a full disk with an exception that Swift cannot catch. */
-function append(file: File, text: string): void {
-  if (!file.exists) file.create();
-  const handle = file.open(FileMode.Append);
-  try {
-    handle.writeBytes(new TextEncoder().encode(text));
-  } finally {
-    handle.close();
-  }
-}
+import { appendBytes } from './append-bytes';
 
 /** These calls are synchronous in this SDK. Promised, their errors become rejections like the others'. */
 const promised = <T>(call: () => T): Promise<T> => Promise.resolve().then(call);
@@ -23,7 +13,7 @@ export const openStoreFiles: (onTakenOver: () => void) => Promise<Files> = async
   return {
     list: () => promised(() => folder.list().map(({ name }) => name)),
     read: (name) => file(name).bytes(),
-    append: (name, text) => promised(() => append(file(name), text)),
+    append: (name, text) => promised(() => appendBytes(file(name), new TextEncoder().encode(text))),
     move: (from, to) => file(from).move(file(to)),
     remove: (name) => promised(() => file(name).delete()),
   };

@@ -1,7 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { fixture, storedLines } from '@/csv/testing/import-file';
+import { shareCsv } from '@/platform/share-file';
 import { addMovement, addResult } from '@/store/testing/test-store';
 import { act } from '@testing-library/react-native';
 import { installApp, launchApp, openTab, pass, screen, services, tap } from '@/testing/phone';
@@ -11,16 +13,25 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) })
 
 const stored = () => storedLines(services().store);
 
-/** As an Android mail app hands a file over: with a wrong type and no size. Returns the picker's copy. */
-async function choose(content: string | Uint8Array) {
-  const copy = new File(Paths.cache, 'picked.csv');
-  copy.write(content);
-  const asset = { uri: copy.uri, name: 'log.csv', mimeType: 'application/octet-stream', lastModified: 0 };
+/** With a wrong type, as a mail app hands it over. Returns what the picker points at. */
+async function choose(content: string | Uint8Array, { hasSize = true } = {}) {
+  const file = new File(Paths.cache, 'picked.csv');
+  file.write(content);
+  const size = hasSize ? file.size : undefined;
+  const asset = {
+    uri: file.uri,
+    name: 'log.csv',
+    size,
+    mimeType: 'application/octet-stream',
+    lastModified: 0,
+  };
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets: [asset] });
   await tap('Choose file');
   await pass();
-  return copy;
+  return file;
 }
+
+const OVER_THE_LIMIT = new Uint8Array(5 * 1024 * 1024 + 1);
 
 beforeEach(async () => {
   await installApp();
@@ -32,9 +43,7 @@ describe('Import', () => {
   beforeEach(() => tap('Import'));
 
   test('a Strong file waits for its units, and is on disk once confirmed', async () => {
-    const copy = await choose(fixture('strong.csv'));
-    expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
-    expect(copy.exists).toBe(false);
+    await choose(fixture('strong.csv'));
     await tap('lb', 'radio');
     expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
     await tap('mi', 'radio');
@@ -73,12 +82,24 @@ describe('Import', () => {
     expect(screen.getByText('Could not read this file')).toBeOnTheScreen();
   });
 
-  test('a file over 5 MB is refused unread, and its copy is deleted', async () => {
+  test("iOS's copy is deleted, and Android's original is left alone", async () => {
+    for (const content of [OVER_THE_LIMIT, fixture('hevy.csv')])
+      expect((await choose(content)).exists).toBe(Platform.OS === 'android');
+    expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*', copyToCacheDirectory: false });
+  });
+
+  test('a file over 5 MB is refused unread', async () => {
     const read = jest.spyOn(File.prototype, 'bytes');
-    const copy = await choose(new Uint8Array(5 * 1024 * 1024 + 1));
+    await choose(OVER_THE_LIMIT);
     expect(screen.getByText(/It is over 5 MB/)).toBeOnTheScreen();
     expect(read).not.toHaveBeenCalled();
-    expect(copy.exists).toBe(false);
+  });
+
+  test('a file that comes with no size is held to the same limit', async () => {
+    await choose(OVER_THE_LIMIT, { hasSize: false });
+    expect(screen.getByText(/It is over 5 MB/)).toBeOnTheScreen();
+    await choose(fixture('hevy.csv'), { hasSize: false });
+    expect(screen.getByText('9 accepted rows')).toBeOnTheScreen();
   });
 });
 
@@ -98,6 +119,26 @@ describe('Export', () => {
     expect(options).toMatchObject({ mimeType: 'text/csv' });
     expect(await new File(uri).text()).toContain('Back Squat,lift,load_reps,1,100,kg,5,,,,,,false,Café,');
     expect(earlier.exists).toBe(false);
+  });
+
+  test('a file that the disk has no room for is not shared', async () => {
+    await logSquat();
+    // Android's `write` stops short and says nothing. Its handle throws.
+    jest.spyOn(File.prototype, 'write').mockImplementation(() => undefined);
+    jest.spyOn(File.prototype, 'open').mockImplementation(() => {
+      throw new Error('No space left on device');
+    });
+    await tap('Export');
+    expect(screen.getByText(/Could not export/)).toBeOnTheScreen();
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
+
+  test('a double tap opens one share sheet', async () => {
+    const file = { name: 'part-1.csv', bytes: Uint8Array.of(1, 2) };
+    await Promise.all([shareCsv(file), shareCsv(file)]);
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+    await shareCsv(file);
+    expect(new File(jest.mocked(shareAsync).mock.calls[1]![0]).size).toBe(2);
   });
 
   test('says when there is nothing to export, and when it fails', async () => {
