@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { dayOf, noonOf } from '@/domain/day';
+import { dayOf, EARLIEST_DAY, noonOf } from '@/domain/day';
 import { colors } from '@/theme/tokens';
 import type { DatePickerProps } from './date-picker-props';
 
@@ -13,6 +13,7 @@ export function DatePicker({ label, value, latest, onChange }: DatePickerProps):
       themeVariant="dark"
       accentColor={colors.action}
       value={noonOf(value)}
+      minimumDate={noonOf(EARLIEST_DAY)}
       maximumDate={latest ? noonOf(latest) : undefined}
       onValueChange={(_event, date) => onChange(dayOf(date))}
     />

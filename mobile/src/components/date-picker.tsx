@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { dayOf, formatRecentDay, noonOf } from '@/domain/day';
+import { dayOf, EARLIEST_DAY, formatRecentDay, noonOf } from '@/domain/day';
 import { Button } from './button';
 import type { DatePickerProps } from './date-picker-props';
 
@@ -11,6 +11,8 @@ export function DatePicker({ label, value, today, latest, onChange }: DatePicker
     DateTimePickerAndroid.open({
       mode: 'date',
       value: noonOf(value),
+      // Given only a maximum, the dialog moves any earlier choice to 1970.
+      minimumDate: noonOf(EARLIEST_DAY),
       maximumDate: latest ? noonOf(latest) : undefined,
       onValueChange: (_event, date) => onChange(dayOf(date)),
     });

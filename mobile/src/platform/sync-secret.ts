@@ -3,7 +3,7 @@ import type { Secret } from '@/sync/parts';
 
 const KEY = 'sync';
 
-/** Left out of iOS's backups, and readable by a sync that outlasts the locking of the screen. */
+/** Never restored to another iPhone, and readable by a sync that outlasts the locking of the screen. */
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const syncSecret: Secret = {

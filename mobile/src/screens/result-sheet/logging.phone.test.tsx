@@ -50,13 +50,14 @@ test('bad input gets a message, stays in the field and stores nothing', async ()
   expect(results()).toEqual([]);
 });
 
-test("the system's date picker stops at today, and the day picked is the day stored", async () => {
+test("the system's date picker runs from 1900 to today, and the day picked is the day stored", async () => {
   await tap('Log Result');
   if (Platform.OS === 'android') await tap('Date, Today');
   const picker =
     Platform.OS === 'android'
       ? DateTimePickerAndroid.open.mock.lastCall[0]
       : screen.getByLabelText('Date').props;
+  expect(dayOf(picker.minimumDate)).toBe('1900-01-01');
   expect(dayOf(picker.maximumDate)).toBe(dayOf(Date.now()));
 
   act(() => picker.onValueChange({}, new Date(2024, 11, 18, 0, 55)));

@@ -6,10 +6,11 @@ import { qrScanner } from '@/platform/qr-scanner';
 import { readInvitation, type Invitation } from '@/sync/invitation';
 import { radius, size } from '@/theme/tokens';
 
-type Stage = 'closed' | 'refused' | 'scanning' | 'wrong-code';
+type Stage = 'closed' | 'refused' | 'failed' | 'scanning' | 'wrong-code';
 
 const problems: Partial<Record<Stage, string>> = {
   refused: 'The app may not use the camera. Allow it in Settings, or type the words.',
+  failed: 'The camera did not start. Try again, or type the words.',
   'wrong-code': 'That QR code is not a sync code.',
 };
 
@@ -30,7 +31,9 @@ export function ScanButton({ onScan }: { onScan: (invitation: Invitation) => voi
 
   return (
     <>
-      {isScanning && <Viewfinder onScan={read} style={styles.viewfinder} />}
+      {isScanning && (
+        <Viewfinder onScan={read} onFailure={() => setStage('failed')} style={styles.viewfinder} />
+      )}
       <Button
         preset="inline"
         icon={isScanning ? 'close' : 'scan'}

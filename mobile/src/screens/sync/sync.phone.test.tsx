@@ -126,6 +126,17 @@ test('a refused camera says what to do', async () => {
   expect(screen.queryByLabelText('Camera')).toBeNull();
 });
 
+test('a camera that does not start says so, and can be tried again', async () => {
+  await turnOn();
+  await tap('Enter sync code');
+  await tap('Scan QR code');
+  fireEvent(screen.getByLabelText('Camera'), 'mountError', { message: 'In use by another app' });
+  expect(screen.getByText(/camera did not start/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Camera')).toBeNull();
+  await tap('Scan QR code');
+  expect(screen.getByLabelText('Camera')).toBeOnTheScreen();
+});
+
 test('a server that does not answer shows "Sync paused" on Home, and the app goes on working', async () => {
   await startOnThisPhone();
   server.fault = 'timeout';
