@@ -29,9 +29,11 @@ const months = new Map(
   monthNames.flatMap((names, at) => names.split(' ').map((name) => [name, `${at + 1}`])),
 );
 
-const timeOfDay = /(?:t|,? (?:at |um )?)\d{1,2}:\d\d.*$/;
-const weekday = /^[a-z]+\.?,? /;
-const inDigits = /^(\d{1,4})[-/.] ?(\d{1,2})[-/.] ?(\d{1,4})\.?$/;
+const timeOfDay = /(?:t|,? (?:at |um )?)\d{1,2}(?::\d\d| ?[ap]m$).*$/;
+/** Only after a whole date, because 18.30 could also be the start of one. */
+const timeWithDot = /(\d),? (?:klo |kl\. )?\d{1,2}\.\d\d(?:\.\d\d)?$/;
+const weekday = /^[a-z]+\.?,? | \([a-z]+\)$/;
+const inDigits = /^(\d{1,4})[-/.年] ?(\d{1,2})[-/.月] ?(\d{1,4})[.日]?$/;
 const compact = /^(\d{4})(\d\d)(\d\d)$/;
 const dayThenMonth = /^(\d{1,2})(?:st|nd|rd|th)?[-/. ]*(?:de )?([a-z]+)[-/., ]*(?:de )?(\d{4}|\d\d)$/;
 const monthThenDay = /^([a-z]+)[-/. ]+(\d{1,2})(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d\d)$/;
@@ -60,7 +62,7 @@ const LONGEST_DATE = 80;
 export function readDate(cell: string): WrittenDate | undefined {
   if (cell.length > LONGEST_DATE) return undefined;
   const text = foldName(cell).replace(timeOfDay, '');
-  return readSpelling(text) ?? readSpelling(text.replace(weekday, ''));
+  return readSpelling(text) ?? readSpelling(text.replace(weekday, '').replace(timeWithDot, '$1'));
 }
 
 /** The orders that the file may be in: those that make a day of every date or, if none does, of any. */

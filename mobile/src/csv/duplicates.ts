@@ -22,6 +22,10 @@ const STORED = 'Already in your log';
 const CHANGED = 'Already in your log, with changes that are kept';
 const REPEATED = 'The same as an earlier row';
 
+/** Likenesses of a row to a stored result. */
+const IDENTICAL = 3;
+const CORRECTED = 2;
+
 function scoreKey({
   load,
   loadUnit,
@@ -48,8 +52,8 @@ export class DuplicateFinder {
   /** Sets the `id` of each candidate, and the `duplicateReason` of those that are not to be stored. */
   *mark(candidates: readonly Candidate[]): Work<void> {
     // A row that was copied in a spreadsheet has the id of its original, which must get it first.
-    yield* each(candidates, [0.6, 0.65], (candidate) => this.claimFileId(candidate, 3));
-    yield* each(candidates, [0.65, 0.7], (candidate) => this.claimFileId(candidate, 2));
+    yield* each(candidates, [0.6, 0.65], (candidate) => this.claimFileId(candidate, IDENTICAL));
+    yield* each(candidates, [0.65, 0.7], (candidate) => this.claimFileId(candidate, CORRECTED));
     yield* each(candidates, [0.7, 0.85], (candidate) => this.claimDerivedId(candidate));
     const unclaimed = yield* this.countUnclaimed(candidates);
     yield* each(candidates, [0.9, 0.95], (candidate) => {
@@ -114,7 +118,7 @@ export class DuplicateFinder {
     candidate.id = id;
     this.claims.set(id, candidate);
     if (!stored || stored.deleted) return;
-    candidate.duplicateReason = this.likeness(candidate, stored) === 3 ? STORED : CHANGED;
+    candidate.duplicateReason = this.likeness(candidate, stored) === IDENTICAL ? STORED : CHANGED;
   }
 
   /** The stored results on the file's days that no row has by id. Each absorbs one equal row. */

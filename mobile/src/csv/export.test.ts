@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { categories, type Score } from '@/domain/entities';
+import { distanceLimit } from '@/domain/limits';
 import type { MovementValues } from '@/domain/movement-draft';
 import { create } from '@/store/edits';
 import type { Store } from '@/store/store';
@@ -76,8 +77,8 @@ const kinds: [Partial<MovementValues>, fc.Arbitrary<Score>][] = [
   [
     { scoring: 'distance' },
     fc.record({
-      distance: decimal,
-      distanceUnit: fc.constantFrom('m', 'km'),
+      distance: decimal.filter((distance) => distance <= distanceLimit('mi').max),
+      distanceUnit: fc.constantFrom('m', 'km', 'mi'),
       timeSeconds: fc.option(whole(1, 86_400), { nil: undefined }),
     }),
   ],

@@ -1,5 +1,6 @@
 /** Writes every result as CSV, oldest first. A log too big to import as one file goes in several, cut between days. */
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { concatBytes } from '@noble/hashes/utils.js';
 import Papa from 'papaparse';
 import { dayOf, type Day } from '@/domain/day';
 import { byEntry, type Movement, type Result } from '@/domain/entities';
@@ -57,16 +58,6 @@ function dayAsCsv(entries: Entry[]): Uint8Array {
   return utf8fromStringLoose(`${Papa.unparse(rows, { escapeFormulae: needsEscape, quotes })}\r\n`);
 }
 
-function joined(chunks: readonly Uint8Array[], size: number): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(size);
-  let at = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, at);
-    at += chunk.length;
-  }
-  return bytes;
-}
-
 /** No file if there are no results. */
 export function* exportResults(store: Store): Work<ExportFile[]> {
   const days = new Map<Day, Entry[]>();
@@ -91,9 +82,9 @@ export function* exportResults(store: Store): Work<ExportFile[]> {
   }
 
   const stem = `lifting-records-${dayOf(store.clock.now())}`;
-  return files.map(({ chunks, size, firstDay, lastDay }, at) => ({
+  return files.map(({ chunks, firstDay, lastDay }, at) => ({
     name: files.length > 1 ? `${stem}-${at + 1}-of-${files.length}.csv` : `${stem}.csv`,
-    bytes: joined(chunks, size),
+    bytes: concatBytes(...chunks),
     firstDay,
     lastDay,
   }));

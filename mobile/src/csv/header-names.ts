@@ -8,7 +8,7 @@ const fieldTable = {
   movement: [
     'Movement',
     'movement movementname exercise exercisename exercisetitle namederubung ubung nomdelexercice exercice ' +
-      'nombredelejercicio ejercicio lift activity name',
+      'nombredelejercicio ejercicio lift wod activity name',
   ],
   load: ['Load', 'load weight gewicht poids peso'],
   loadUnit: ['Load unit', 'loadunit weightunit gewichtseinheit'],
@@ -20,7 +20,10 @@ const fieldTable = {
   calories: ['Calories', 'calories kalorien'],
   value: ['Any value', 'value'],
   unit: ['Any unit', 'unit units einheit'],
-  set: ['Set number', 'set setorder setindex setnumber setno reihenfolgefestlegen satz ordredelaserie serie'],
+  set: [
+    'Set number',
+    'set setorder setindex setnumber setno reihenfolgefestlegen satz ordredelaserie ordendelasseries serie',
+  ],
   sets: ['Number of sets', 'sets'],
   maxAttempt: ['Max attempt', 'maxattempt ismaxattempt achievedmaxattempt'],
   notes: ['Notes', 'notes note exercisenotes comment comments notizen notas'],
@@ -49,6 +52,7 @@ const names = new Map(
 );
 
 const LONGEST_HEADER = 100;
+const clockFormat = /\b[hm][a-z]*(:[ms][a-z]*)+/i;
 
 const wordsOf = (header: string): string[] =>
   foldName(header.slice(0, LONGEST_HEADER).normalize('NFKC')).match(/[^\s!-/:-@[-`{-~’×]+/g) ?? [];
@@ -56,7 +60,7 @@ const wordsOf = (header: string): string[] =>
 export const headerKey = (header: string): string => wordsOf(header).join('');
 
 export function headerMeaning(header: string): HeaderMeaning | undefined {
-  const key = headerKey(header);
+  const key = headerKey(header.slice(0, LONGEST_HEADER).replace(clockFormat, ''));
   const whole = names.get(key);
   if (whole) return whole;
   // "Seconds" is surely the set's time, where "Duration" may be the workout's.
@@ -67,6 +71,12 @@ export function headerMeaning(header: string): HeaderMeaning | undefined {
     if (unit?.quantity === meaning.field) return { ...meaning, unit };
   }
   return undefined;
+}
+
+/** Whether `1:45` under this header is an hour and 45 minutes. */
+export function isInHours(header: string): boolean {
+  const [format = ''] = clockFormat.exec(header.slice(0, LONGEST_HEADER)) ?? [];
+  return /^h[a-z]*:m[a-z]*$/i.test(format) || headerUnit(header) === unitNamed('hours');
 }
 
 /** Also of a header that is not in the table, for a column that was picked by hand. */

@@ -46,6 +46,13 @@ export function isFitNotes(header: readonly string[]): boolean {
   return ['exercise', 'category', 'reps', 'distanceunit', 'time'].every((key) => keys.includes(key));
 }
 
+/** A "Time" between the date and the movement may be when the lifter trained, so the preview asks about it. */
+export function timeOfDayColumn(header: readonly string[]): number | undefined {
+  const fields = header.map((name) => headerMeaning(name)?.field);
+  const at = header.findIndex((name) => /^(time|zeit)(hh?mm)?$/.test(headerKey(name)));
+  return fields[at - 1] === 'date' && fields.indexOf('movement') > at ? at : undefined;
+}
+
 /** As in Strong, where the duration beside the workout's name is the whole workout's. */
 export function isWorkoutDuration(name: string, header: readonly string[]): boolean {
   return /^(dur|dauer)/.test(headerKey(name)) && header.some((other) => headerKey(other) === 'workoutname');

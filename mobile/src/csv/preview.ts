@@ -7,6 +7,7 @@ import { RowFault } from './faults';
 import { fitResult } from './fit-result';
 import type { Field } from './header-names';
 import { MovementMatcher, type Target } from './match-movements';
+import { missingColumns } from './missing-columns';
 import type { Answers, Ask, Question } from './questions';
 import { RowReader, type RowContent } from './read-row';
 import type { Survey } from './survey';
@@ -43,20 +44,6 @@ export interface Preview {
   repeatCount: number;
   /** Nothing is left open. */
   isReady: boolean;
-}
-
-/** Under an unknown header, loads would go unread and every set would pass for a bodyweight set. */
-function missingColumns({ columns, hasUnreadNumbers }: Survey, contents: readonly RowContent[]): Field[] {
-  const missing: Field[] = (['date', 'movement'] as const).filter(
-    (field) => typeof columns[field] !== 'number',
-  );
-  if (!hasUnreadNumbers || typeof columns.value === 'number') return missing;
-  if (columns.load === undefined && contents.some(({ score }) => score.reps && !score.rounds))
-    missing.push('load');
-  if (columns.distance === undefined && contents.some(({ score }) => score.timeSeconds && !score.reps)) {
-    missing.push('distance');
-  }
-  return missing;
 }
 
 function attempt(row: PreviewRow, step: () => void): void {
@@ -126,7 +113,7 @@ export function* previewPart(store: Store, survey: Survey, part: number, choices
   });
   const missing = missingColumns(
     survey,
-    read.map(([, content]) => content),
+    read.map(([, { score }]) => score),
   );
   return {
     survey,

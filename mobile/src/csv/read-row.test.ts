@@ -1,4 +1,5 @@
 import { openTestStore } from '@/store/testing/test-store';
+import { matchColumns, unusedColumns } from './columns';
 import { commitImport } from './import-actions';
 import type { Choices } from './preview';
 import { importFile, logs, preview, reasons, storedLines } from './testing/import-file';
@@ -35,6 +36,11 @@ describe('dates', () => {
     '3. Juni 2024',
     '3 juin 2024, 07:30',
     '3 de jun. de 2024',
+    '2024-06-03 6pm',
+    '2024-06-03 18.30.00',
+    '2024-06-03 (Mon)',
+    'Mo. 2024.06.03',
+    '2024年6月3日 18:30',
   ])('%s is 3 June', async (date) => {
     expect(await firstRow(dated(date))).toBe('2024-06-03 Bodyweight × 5');
   });
@@ -68,6 +74,12 @@ describe('values', () => {
     ['kg;Reps', '62,5;5', '62.5 kg × 5'],
     ['kg;lb;Reps', ';225;5', '225 lb × 5'],
     ['load;reps', '100 KG;5', '100 kg × 5'],
+    ['load;reps', '225#;5', '225 lb × 5'],
+    ['set;kg;reps', 'Top set;140;1', '140 kg × 1'],
+    ['set;kg;reps', 'Warm-up 2;60;5', '60 kg × 5'],
+    ['set;kg;reps', 'W1;60;5', '60 kg × 5'],
+    ['set;kg;reps', 'Total;500;25', 'skipped: “Total” is not a set'],
+    ['kg;reps;max_attempt', '100;5;FAUX', '100 kg × 5'],
     ['load;reps', '441;5', 'asks loadUnit'],
     ['load;load_unit;reps', '441;;5', 'asks loadUnit'],
     ['load;reps', 'BW;5', 'Bodyweight × 5'],
@@ -96,6 +108,20 @@ describe('values', () => {
     ['time', '25', 'asks timeUnit'],
     ['Duration (min)', '25,5', '25:30'],
     ['hours', '1:30', '1:30:00'],
+    ['Time (hh:mm)', '1:45', '1:45:00'],
+    ['Duration (h:mm:ss)', '1:45', '1:45'],
+    ['Time (min:sec)', '7:30', '7:30'],
+    ['Minutes;Seconds', '7;30', '7:30'],
+    ['Time (sec);Time (min)', '30;7', '7:30'],
+    ['km;Hours;Minutes;Seconds', '21;1;45;30', '21 km in 1:45:30'],
+    ['Hours;Minutes;Seconds', '1;;30', '1:00:30'],
+    ['Hours;Minutes;Seconds', '0;90;', '1:30:00'],
+    ['Minutes;Seconds', '7.51;450', '7:30'],
+    ['Minutes;Seconds', '0.5;30', '0:30'],
+    ['Minutes;Seconds', '7;75', 'rejected: Its time columns do not make one time'],
+    ['km;Duration (min);Seconds', '0.2;60;30', '0.2 km in 0:30'],
+    ['rounds', '14+7', '14 + 7'],
+    ['rounds;reps', '14+7;3', 'rejected: Rounds “14+7” is not a number of 0 or more'],
     ['rounds;reps', '14;7', '14 + 7'],
     ['rounds;reps;scoring', '0;12;rounds_reps', '0 + 12'],
     ['value;unit', '2000;m', '2000 m'],
@@ -135,6 +161,26 @@ describe('columns', () => {
     expect(preview(store, file, {}, { load: null }).isReady).toBe(true);
     commitImport(store, preview(store, file, {}, { load: 2 }));
     expect(storedLines(store)).toEqual(['2024-06-03 Squat: 100 kg × 5']);
+  });
+
+  test('loaded sets whose reps are under an unknown header do not pass for times', async () => {
+    const { store } = await openTestStore();
+    const file = 'date,movement,kg,Toistot,km,time\n2024-06-03,Squat,100,5,,1:00';
+    expect(preview(store, file).missingColumns).toEqual(['reps']);
+  });
+
+  test('a time between the date and the movement is read only if the lifter says that it is the result’s', async () => {
+    const { store } = await openTestStore();
+    const file = 'Date,Time,Activity,km\n2024-06-03,18:30,Run,5';
+    expect(preview(store, file)).toMatchObject({ missingColumns: ['time'], isReady: false });
+    commitImport(store, preview(store, file, {}, { time: null }));
+    commitImport(store, preview(store, file, {}, { time: 1 }));
+    expect(storedLines(store)).toEqual(['2024-06-03 Run: 5 km', '2024-06-03 Run: 5 km in 18:30']);
+  });
+
+  test('a column that is read beside another is not listed as unread', () => {
+    const header = ['date', 'movement', 'kg', 'lb', 'minutes', 'seconds', 'RPE'];
+    expect(unusedColumns(header, matchColumns(header))).toEqual([6]);
   });
 
   test('a file in an unknown language is mapped by hand', async () => {

@@ -1,7 +1,6 @@
 /** Reads one row by itself, before it is matched to a movement or to what is stored. */
 import type { Day } from '@/domain/day';
 import { categories, type Category, type Score } from '@/domain/entities';
-import { MAX_NOTES_LENGTH } from '@/domain/limits';
 import { cellAt } from './columns';
 import { quoted, RowFault } from './faults';
 import { scoringNamed, type MovementScoring } from './file-scorings';
@@ -29,13 +28,17 @@ export interface Skip {
   skipReason: string;
 }
 
-/** Strong marks warm-up, drop and failure sets with a letter, and its rest timers and notes with a word. */
-const setMark = /^(#?\d.*|set ?\d+|.?)$/i;
+/** A number, a letter or a kind of set. Any other word marks a row that is none: a rest timer, a note, a total. */
+const setMark = /^(#?\d.*|(.?|warm.?up|wu|work(ing)?|top|back.?off|drop|amrap|failure) ?(set)? ?\d*)$/i;
+/** A spreadsheet saves true and false in its own language. */
+const yes = /^(true|yes|y|x|1|wahr|vrai|verdadero|vero|verdadeiro|waar)$/i;
+const no = /^(false|no|n|0|falsch|faux|falso|onwaar)$/i;
+const LONGEST_NAME = 1000;
 const uuid = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 function readYesOrNo(cell: string): boolean {
-  if (/^(true|yes|y|x|1|wahr)$/i.test(cell)) return true;
-  if (isBlank(cell) || /^(false|no|n|0|falsch)$/i.test(cell)) return false;
+  if (yes.test(cell)) return true;
+  if (isBlank(cell) || no.test(cell)) return false;
   throw new RowFault(`Max attempt ${quoted(cell)} is not true or false`);
 }
 
@@ -64,7 +67,7 @@ export class RowReader {
     const date = this.readDay(cellAt(cells, columns.date));
     const name = unescapeFormula(cellAt(cells, columns.movement));
     if (name === '') throw new RowFault('The movement is missing');
-    if (name.length > MAX_NOTES_LENGTH) throw new RowFault('The movement is too long to be a name');
+    if (name.length > LONGEST_NAME) throw new RowFault('The movement is too long to be a name');
     const notes = unescapeFormula(cellAt(cells, columns.notes));
     const score = this.scores.read(cells);
     if (!(score.reps || score.timeSeconds || score.distance || score.rounds || score.calories)) {

@@ -1,19 +1,19 @@
 /** Reads the numbers of a row, each with its unit. Zero is how apps write a column that does not apply. */
 import type { Score } from '@/domain/entities';
 import type { DistanceUnit, LoadUnit } from '@/domain/units';
-import { cellAt, unusedColumns } from './columns';
-import { readSpelledDuration } from './durations';
+import { cellAt, companionColumns } from './columns';
+import { joinTimeParts, readSpelledDuration } from './durations';
 import { quoted, RowFault } from './faults';
-import { fieldLabel, headerMeaning, headerUnit } from './header-names';
+import { fieldLabel, headerUnit, isInHours } from './header-names';
 import { readCellNumber, type DecimalMark } from './numbers';
 import type { Ask } from './questions';
 import type { Survey } from './survey';
-import { unitNamed, type FileUnit, type Quantity } from './unit-names';
+import { quantities, unitNamed, type FileUnit, type Quantity } from './unit-names';
 
-const quantities: Quantity[] = ['load', 'reps', 'time', 'distance', 'rounds', 'calories'];
 const blank = /^([-–—]|n\/?a|null|none|nan|bw|body ?weight)?$/i;
 const unknown = /^(n\/?a|nan)$/i;
-const numberThenUnit = /^(.*\d) ?([a-z]+\.?)$/i;
+const numberThenUnit = /^(.*\d) ?([a-z]+\.?|#)$/i;
+const roundsPlusReps = /^(\d+) ?\+ ?(\d+)$/;
 const LONGEST_NUMBER = 40;
 
 export const isBlank = (cell: string): boolean => blank.test(cell);
@@ -22,36 +22,44 @@ interface Source {
   quantity: Quantity;
   column: number;
   unit?: FileUnit;
+  isInHours: boolean;
 }
 
 export class ScoreReader {
+  /** Of two for one quantity, the first that a row fills is read. */
   private readonly sources: Source[];
+  /** A time that is spread over columns, which are read together. */
+  private readonly timeParts: Source[];
 
   constructor(
     private readonly survey: Survey,
     private readonly ask: Ask,
   ) {
     const { columns, table } = survey;
-    const source = (quantity: Quantity, column: number): Source => {
-      const unit = headerUnit(table.header[column] ?? '');
-      return { quantity, column, unit: unit?.quantity === quantity ? unit : undefined };
-    };
-    const chosen = quantities.flatMap((quantity) => {
-      const column = columns[quantity];
-      return typeof column === 'number' ? source(quantity, column) : [];
+    const sources = quantities.flatMap((quantity) => {
+      const chosen = columns[quantity];
+      if (typeof chosen !== 'number') return [];
+      return [chosen, ...companionColumns(table.header, columns, quantity)].map((column): Source => {
+        const name = table.header[column] ?? '';
+        const unit = headerUnit(name);
+        return {
+          quantity,
+          column,
+          unit: unit?.quantity === quantity ? unit : undefined,
+          isInHours: isInHours(name),
+        };
+      });
     });
-    // With a column for kg and one for lb, a row may fill either.
-    const inOtherUnits = unusedColumns(table.header, columns).flatMap((column) => {
-      const unit = headerMeaning(table.header[column] ?? '')?.unit;
-      return unit?.unit && typeof columns[unit.quantity] === 'number' ? source(unit.quantity, column) : [];
-    });
-    this.sources = [...chosen, ...inOtherUnits];
+    const times = sources.filter(({ quantity }) => quantity === 'time');
+    this.timeParts = times.length > 1 ? times : [];
+    this.sources = sources.filter((source) => !this.timeParts.includes(source));
   }
 
   /** Reps and rounds keep a zero, which can be a missed set or the start of the first round. */
   read(cells: readonly string[]): Score {
     const score: Score = {};
     for (const source of this.sources) this.readCell(cells, source, score);
+    if (this.timeParts.length > 0) score.timeSeconds = this.readTimeParts(cells);
     const column = this.survey.columns.value;
     if (typeof column === 'number') this.readCell(cells, this.sourceOfValue(cells, column), score);
     const load = cellAt(cells, this.survey.columns.load);
@@ -61,11 +69,23 @@ export class ScoreReader {
     return score;
   }
 
+  private readTimeParts(cells: readonly string[]): number | undefined {
+    const parts = this.timeParts.flatMap((source) => {
+      const part: Score = {};
+      this.readCell(cells, source, part);
+      return part.timeSeconds ? { seconds: part.timeSeconds, scale: source.unit?.scale ?? 1 } : [];
+    });
+    const seconds = joinTimeParts(parts);
+    if (seconds === undefined) throw new RowFault('Its time columns do not make one time');
+    return seconds || undefined;
+  }
+
   /** A column of any values holds what its unit says, and with no unit a load. */
   private sourceOfValue(cells: readonly string[], column: number): Source {
     const cell = cellAt(cells, column);
     const unit = unitNamed(numberThenUnit.exec(cell)?.[2] ?? cellAt(cells, this.survey.columns.unit));
-    return { column, unit, quantity: cell.includes(':') ? 'time' : (unit?.quantity ?? 'load') };
+    const quantity = cell.includes(':') ? 'time' : (unit?.quantity ?? 'load');
+    return { quantity, column, unit, isInHours: unit === unitNamed('hours') };
   }
 
   private readCell(cells: readonly string[], source: Source, score: Score): void {
@@ -74,9 +94,14 @@ export class ScoreReader {
     const field = quantity === 'time' ? 'timeSeconds' : quantity;
     if (score[field] || isBlank(cell)) return;
 
-    const seconds = quantity === 'time' ? readSpelledDuration(cell, source.unit?.scale === 3600) : undefined;
+    const seconds = quantity === 'time' ? readSpelledDuration(cell, source.isInHours) : undefined;
     if (seconds !== undefined) {
       score.timeSeconds = seconds || undefined;
+      return;
+    }
+    const [, rounds, reps] = (quantity === 'rounds' && !score.reps && roundsPlusReps.exec(cell)) || [];
+    if (rounds) {
+      Object.assign(score, { rounds: Number(rounds), reps: Number(reps) });
       return;
     }
     const [, digits = cell, suffix] = (cell.length <= LONGEST_NUMBER && numberThenUnit.exec(cell)) || [];
