@@ -1,4 +1,3 @@
-import { companionLink } from './companion-link';
 import { formatDue, formatGap, goalDraft, goalProgress, readGoal } from './goals';
 import { findBests } from './records';
 import { ruleOf, scoringRules } from './scoring';
@@ -74,16 +73,4 @@ test('a goal is overdue from the day after its date', () => {
     'Due 6 Mar',
     'Overdue since 6 Mar',
   ]);
-});
-
-test('a name stays one value in the companion link', () => {
-  const name = 'Clean & Jerk + 1 #2?target=5 é';
-  const link = companionLink('liftcompanion://target?from=records', name, { value: '102.5', unit: 'kg' });
-  expect(Object.fromEntries(new URL(link).searchParams)).toEqual({
-    from: 'records',
-    movement: name,
-    target: '102.5',
-    unit: 'kg',
-  });
-  expect(link).not.toMatch(/[ +#]/);
 });

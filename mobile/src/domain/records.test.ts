@@ -99,6 +99,13 @@ describe('units', () => {
     expect(isNewRecord(squat, set(142.9, 1), set(315, 1, 'lb'))).toBe(true);
   });
 
+  test('225 lb ties with an imported 224.99999, and beats 224.99', () => {
+    const beaten = [224.99999, 224.99].map((load) =>
+      isNewRecord(squat, set(225, 1, 'lb'), set(load, 1, 'lb')),
+    );
+    expect(beaten).toEqual([false, true]);
+  });
+
   test('an entered value shows at most two decimals, with no trailing zeros', () => {
     expect([83.91452, 100.5, 100, 1.005].map((load) => lifts.describe(set(load, 3)))).toEqual([
       '83.91 kg × 3',

@@ -21,7 +21,7 @@ export interface Bests {
 }
 
 export type RecordRules = Pick<Movement, 'name' | 'scoring' | 'longerIsBetter'>;
-type Effort = Score & Pick<Result, 'isMaxAttempt'>;
+type Attempt = Score & Pick<Result, 'isMaxAttempt'>;
 
 export const BEST_SET_REPS = [2, 3, 5, 8, 10];
 
@@ -31,18 +31,18 @@ export function hasRecords({ name, scoring }: RecordRules): boolean {
   return scoring !== 'load_reps' || !isAssisted(name);
 }
 
-function isSingle({ load, reps, isMaxAttempt }: Effort): boolean {
+function isSingle({ load, reps, isMaxAttempt }: Attempt): boolean {
   return load !== undefined && (reps === 1 || isMaxAttempt === true);
 }
 
-/** Whether an effort is of the sort that can be a PR or reach a goal. */
-export function countsAsRecord(movement: RecordRules, effort: Effort): boolean {
-  return movement.scoring !== 'load_reps' || (isSingle(effort) && hasRecords(movement));
+/** Whether an attempt is of the sort that can be a PR or reach a goal. */
+export function countsAsRecord(movement: RecordRules, attempt: Attempt): boolean {
+  return movement.scoring !== 'load_reps' || (isSingle(attempt) && hasRecords(movement));
 }
 
-/** A tie is no new record, and the first effort that counts is one. */
-export function isNewRecord(movement: RecordRules, effort: Effort, record: Result | undefined): boolean {
-  return countsAsRecord(movement, effort) && (!record || beats(ruleOf(movement), effort, record));
+/** A tie is no new record, and the first attempt that counts is one. */
+export function isNewRecord(movement: RecordRules, attempt: Attempt, record: Result | undefined): boolean {
+  return countsAsRecord(movement, attempt) && (!record || beats(ruleOf(movement), attempt, record));
 }
 
 /** Epley's formula, which holds for 2 to 10 reps. */

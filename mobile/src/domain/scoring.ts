@@ -129,10 +129,12 @@ export function ruleOf({
 
 /** In kilograms or metres: 315 lb and 142.88 kg are the same lift, written down twice. */
 const TIE_ACROSS_UNITS = 0.01;
+/** Other apps convert there and back, and export 225 lb as 224.99999. */
+const TIE_IN_ONE_UNIT = 0.0001;
 
 /** Strictly better. */
 export function beats(rule: ScoringRule, score: Score, other: Score): boolean {
   const lead = (rule.measure(score) - rule.measure(other)) * (rule.lowerIsBetter ? -1 : 1);
   const isSameUnit = score.loadUnit === other.loadUnit && score.distanceUnit === other.distanceUnit;
-  return isSameUnit ? lead > 0 : lead >= TIE_ACROSS_UNITS;
+  return lead >= (isSameUnit ? TIE_IN_ONE_UNIT : TIE_ACROSS_UNITS);
 }
