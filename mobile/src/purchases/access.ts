@@ -11,7 +11,8 @@ export function accessAt(now: number, cached: Entitlement | undefined, isStoreUn
   const { expiresAt = Infinity, checkedAt } = cached;
   if (now < expiresAt) return 'active';
   if (isStoreUnreachable) return now < expiresAt + GRACE_PERIOD ? 'grace' : 'lapsed';
-  return checkedAt < expiresAt ? 'checking' : 'lapsed';
+  // A store can keep a subscription on past its expiry, while it retries a payment.
+  return checkedAt < expiresAt ? 'checking' : 'active';
 }
 
 export const isUnlocked = (access: Access): boolean => access === 'active' || access === 'grace';

@@ -87,6 +87,19 @@ test('after a relaunch past expiry nothing is decided until the store answers or
   expect(relaunched.getAccess()).toBe('grace');
 });
 
+test('a store that says active past the expiry is believed', async () => {
+  const { store, clock } = await open();
+  const answer: Entitlement = {
+    active: true,
+    product: 'monthly',
+    expiresAt: clock.now() - DAY,
+    checkedAt: clock.now(),
+  };
+  const tier = tierOn(store, { getEntitlement: () => Promise.resolve(answer) });
+  await tier.check();
+  expect(tier.getAccess()).toBe('active');
+});
+
 test('a lifetime purchase holds offline for good', async () => {
   const { tier, clock, setCondition } = await open();
   await tier.purchase('lifetime');
