@@ -70,9 +70,12 @@ export function useDismissKey(onDismiss: () => void): void {
   useEffect(() => (isOnTop ? onBackKey(() => dismiss()) : undefined), [isOnTop]);
 }
 
-/** Out of reach of touch, the keyboard and screen readers. */
+/**
+ * Out of reach of touch, the keyboard and screen readers. Never collapsed: a phone would make the view only
+ * while it is hidden, and move the whole navigator in and out of it.
+ */
 function inertIf(isInert: boolean): ViewProps & { inert: boolean } {
-  return { 'aria-hidden': isInert, inert: isInert };
+  return { 'aria-hidden': isInert, inert: isInert, collapsable: false };
 }
 
 function LayerView({ layer, isOnTop }: { layer: Layer; isOnTop: boolean }): ReactElement {

@@ -10,6 +10,7 @@ import { Header } from './header';
 import { IconButton } from './icon-button';
 import { useDismissKey, useOverlay } from './overlay';
 import { Scrim } from './scrim';
+import { useHasSettled } from './use-has-settled';
 
 interface SheetProps {
   title: string;
@@ -45,6 +46,7 @@ export function Sheet(props: SheetProps): ReactElement {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+  const hasRisen = useHasSettled(isTyping) && isTyping;
 
   const fullHeight = window.height - insets.top - space.inline;
   const restingHeight = Math.min(
@@ -81,14 +83,23 @@ export function Sheet(props: SheetProps): ReactElement {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={leave}
-          style={{ height: shownHeight - HANDLE_HEIGHT }}
+          style={{
+            height: shownHeight - HANDLE_HEIGHT,
+            paddingBottom: hasList && !footer ? insets.bottom : 0,
+          }}
         >
           <Header
             title={title}
             leading={<IconButton icon="close" label="Close" onPress={leave} />}
             actions={actions}
           />
-          {hasList ? children : <ScrollBody endsAtEdge={!footer}>{children}</ScrollBody>}
+          {hasList ? (
+            children
+          ) : (
+            <ScrollBody endsAtEdge={!footer} followsFocus={hasRisen}>
+              {children}
+            </ScrollBody>
+          )}
           {footer && <Footer endsAtEdge>{footer}</Footer>}
         </View>
       </BottomSheet>

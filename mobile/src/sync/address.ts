@@ -1,9 +1,9 @@
 /** Which server addresses the app will talk to. */
 import type { Parsed } from '@/domain/typing';
 
-const loopbackHost = /^((.+\.)?localhost|127(\.\d+){3}|\[::1\])$/;
+const loopbackHost = /^(([\w.-]+\.)?localhost|127(\.\d+){3}|\[::1\])$/;
 const privateHost =
-  /^(.+\.local|10(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2}|\[f[cd][\da-f]{2}:.*\])$/;
+  /^([\w.-]+\.local|10(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2}|\[f[cd][\da-f]{2}:.*\])$/;
 
 const isNearby = ({ hostname }: URL): boolean => loopbackHost.test(hostname) || privateHost.test(hostname);
 

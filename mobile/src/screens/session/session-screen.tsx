@@ -9,6 +9,7 @@ import { IconButton } from '@/components/icon-button';
 import { showOverlay } from '@/components/overlay';
 import { goBack, Screen } from '@/components/screen';
 import { flex, Line } from '@/components/stack';
+import { useHasSettled } from '@/components/use-has-settled';
 import { currentSetIndex, describeProgress, tickSet, untickSet, type Session } from '@/domain/session';
 import { useAccess } from '@/hooks/use-access';
 import { useServices } from '@/hooks/use-services';
@@ -20,7 +21,6 @@ import { CurrentSet } from './current-set';
 import { EffortSheet } from './effort-sheet';
 import { FinishSheet } from './finish-sheet';
 import { SetRow } from './set-row';
-import { useHasSettled } from './use-has-settled';
 
 const TITLE = "Today's Session";
 

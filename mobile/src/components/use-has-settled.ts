@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { duration } from '@/theme/tokens';
 
-/** False for a moment at first, and after each change, so that a double tap on Start or Set done ticks nothing extra. */
+/** False for a moment at first, and after each change: as long as a double tap, and longer than a sheet moves. */
 export function useHasSettled<T>(value: T): boolean {
   const [settled, setSettled] = useState<{ value: T }>();
   useEffect(() => {
