@@ -20,17 +20,25 @@ const GUESSED_RECORD_BYTES = 270;
 const placeOf = (format: number, previous: Cursor): Uint8Array =>
   utf8fromString(`${format}:${previous ?? ''}`);
 
-/** About as many waiting records as fit, and always one. */
-export function cutBatch({ pendingIds, entities }: Store, maxBytes: number): PlainBatch {
-  const records: Entity[] = [];
-  for (const id of pendingIds) {
-    const record = entities.get(id);
-    if (record && records.push(record) >= maxBytes / GUESSED_RECORD_BYTES) break;
-  }
-  for (;;) {
-    const bytes = utf8fromStringLoose(JSON.stringify({ records }));
-    if (bytes.length <= maxBytes || records.length === 1) return { records, bytes };
-    records.length = Math.max(1, Math.floor((records.length * maxBytes) / bytes.length));
+/** As many of the first records as fit, and always one. */
+function fitBatch(records: Entity[], maxBytes: number): PlainBatch {
+  const bytes = utf8fromStringLoose(JSON.stringify({ records }));
+  if (bytes.length <= maxBytes || records.length === 1) return { records, bytes };
+  const count = Math.max(1, Math.floor((records.length * maxBytes) / bytes.length));
+  return fitBatch(records.slice(0, count), maxBytes);
+}
+
+/** The records that wait now, each as it stands when its batch is asked for. */
+export function* cutBatches({ pendingIds, entities }: Store, maxBytes: number): Generator<PlainBatch, void> {
+  const ids = [...pendingIds];
+  for (let start = 0; start < ids.length;) {
+    const guess = ids.slice(start, start + Math.ceil(maxBytes / GUESSED_RECORD_BYTES));
+    const batch = fitBatch(
+      guess.map((id) => entities.get(id) as Entity),
+      maxBytes,
+    );
+    start += batch.records.length;
+    yield batch;
   }
 }
 

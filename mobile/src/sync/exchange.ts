@@ -1,8 +1,9 @@
 /** Brings the store and a vault level. Each step is one commit, so a kill anywhere loses only that step's time. */
 import { limits } from '@lifting/protocol';
+import type { Entity } from '@/domain/entities';
 import type { Change } from '@/store/change';
 import type { Store } from '@/store/store';
-import { cutBatch } from './batch';
+import { cutBatches } from './batch';
 import { isFailure, SyncError } from './failure';
 import { bookmarkSlot, type Bookmark, type Link } from './link';
 import type { Progress } from './status';
@@ -84,6 +85,7 @@ export class Exchange {
     await racing(async () => {
       await unlessGone(() => this.pullOld(oldVault));
       if (successor) await this.level(successor);
+      else await this.requireSaved();
       await unlessGone(() => oldVault.erase(this.bookmark.oldVaultCursor ?? null));
     });
   }
@@ -93,6 +95,7 @@ export class Exchange {
     await unlessGone(() =>
       racing(async () => {
         await this.pull(vault);
+        await this.requireSaved();
         await vault.erase(this.store.cursor);
       }),
     );
@@ -105,6 +108,15 @@ export class Exchange {
       {},
       { syncedAt, isMending: undefined, unreadableBatches: isMending ? 0 : unreadableBatches },
     );
+  }
+
+  /** On a full disk the cloud copy may be the only lasting one. */
+  private async requireSaved(): Promise<void> {
+    if (await this.commit({}, {})) return;
+    throw new SyncError({
+      kind: 'device',
+      message: 'the log cannot be saved here, so the cloud copy was kept.',
+    });
   }
 
   private async pull(vault: Vault): Promise<void> {
@@ -130,17 +142,17 @@ export class Exchange {
 
   private async push(vault: Vault): Promise<void> {
     const { store } = this;
-    for (let sent = 0; store.pendingIds.size > 0;) {
-      const { records, bytes } = cutBatch(store, this.batchBytes);
+    let sent = 0;
+    const settle = async (records: Entity[], cursor: string): Promise<void> => {
+      // The versions as they were sent: one that was edited meanwhile keeps its pending mark.
+      await store.commit({ onServer: records, cursor });
+      sent += records.length;
       const waiting = store.pendingIds.size;
-      if (sent > 0 || records.length < waiting) {
-        this.onProgress({ direction: 'up', fraction: sent / (sent + waiting) });
-      }
+      if (waiting > 0) this.onProgress({ direction: 'up', fraction: sent / (sent + waiting) });
+    };
+    while (store.pendingIds.size > 0) {
       try {
-        const cursor = await vault.push(store.cursor, bytes);
-        // The versions as they were sent: one that was edited meanwhile keeps its pending mark.
-        await store.commit({ onServer: records, cursor });
-        sent += records.length;
+        await vault.push(store.cursor, cutBatches(store, this.batchBytes), settle);
       } catch (error) {
         if (!isFailure(error, 'timeout', 'too_large') || this.batchBytes <= SMALLEST_BATCH_BYTES) throw error;
         this.batchBytes /= 2;

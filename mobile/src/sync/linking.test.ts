@@ -136,6 +136,16 @@ describe('erasing the cloud copy', () => {
     expect((await tablet.relaunch()).status.wasErasedElsewhere).toBe(true);
   });
 
+  test('is refused on a full disk, where the cloud copy is the only lasting one', async () => {
+    const { phone, tablet, squatId, restore } = await pair();
+    await addResult(tablet.store, squatId, { load: 140, reps: 1 });
+    await tablet.sync.syncNow();
+    phone.storage.files.capacity = phone.storage.files.size;
+
+    expect(await phone.sync.erase()).toMatchObject({ kind: 'device' });
+    expect(loadsOf(await restore(), squatId)).toEqual([100, 140]);
+  });
+
   test('offline changes nothing', async () => {
     const { phone } = await pair();
     phone.isOffline = true;

@@ -1,6 +1,7 @@
+import { update } from '@/store/edits';
 import { settle } from '@/store/testing/manual-clock';
 import { addMovement, addResult } from '@/store/testing/test-store';
-import { addLongResults, loadsOf, pair, recordsOf } from './testing/pairing';
+import { addLongResults, loadsOf, pair, recordsOf, resultsOf } from './testing/pairing';
 
 test('with sync off, nothing makes a request', async () => {
   const device = await (await pair()).launch();
@@ -111,6 +112,22 @@ test('turning sync off stops a long upload at once, and turning it on catches up
   expect(relaunched.status.code).toBe(code);
   expect(loadsOf(relaunched, squatId)).toHaveLength(502);
   expect(recordsOf(relaunched)).toEqual(recordsOf(tablet));
+});
+
+test('a result that is edited after its batch was cut ahead still reaches the other device', async () => {
+  const { wire, phone, tablet, squatId } = await pair();
+  await addLongResults(phone, squatId, 500);
+  wire.intercept = async ({ path }, forward) => {
+    if (path === '/sync/push') {
+      wire.intercept = undefined;
+      await phone.clock.advance(1);
+      await phone.store.commit({ edits: resultsOf(phone, squatId).map((set) => update(set, { load: 70 })) });
+    }
+    return forward();
+  };
+  await phone.sync.syncNow();
+  await tablet.sync.syncNow();
+  expect(loadsOf(tablet, squatId)).toEqual(Array(501).fill(70));
 });
 
 test('a long pull that is killed goes on from the last page that was saved', async () => {

@@ -1,7 +1,7 @@
 /** One vault on one server, in plain records: tokens and seals stay in here. */
 import type { CallName, CallReply, CallRequest, Cursor } from '@lifting/protocol';
 import type { Entity } from '@/domain/entities';
-import { BATCH_FORMAT, openBatch, sealBatch } from './batch';
+import { BATCH_FORMAT, openBatch, sealBatch, type PlainBatch } from './batch';
 import { isFailure, SyncError } from './failure';
 import { fetchServerId, post } from './http';
 import { proofOf, sealingKeyOf } from './keys';
@@ -65,9 +65,23 @@ export class Vault {
     }
   }
 
-  /** Returns the new head. */
-  async push(since: Cursor, bytes: Uint8Array): Promise<string> {
-    return (await this.call('push', { since, batch: await sealBatch(this.key, bytes, since) })).cursor;
+  /** Sends each batch in turn, and hands it back with the head that it made. The next one is cut meanwhile. */
+  async push(
+    head: Cursor,
+    batches: Iterator<PlainBatch, void>,
+    take: (records: Entity[], cursor: string) => Promise<unknown>,
+  ): Promise<void> {
+    for (let since = head, current = batches.next(); !current.done;) {
+      const { records, bytes } = current.value;
+      const batch = await sealBatch(this.key, bytes, since);
+      let next: typeof current | undefined;
+      // On a timer, so that the request leaves first. Not waited for: a phone stops timers in the background.
+      const cancelCut = this.network.clock.after(0, () => (next = batches.next()));
+      const { cursor } = await this.call('push', { since, batch }).finally(cancelCut);
+      await take(records, cursor);
+      since = cursor;
+      current = next ?? batches.next();
+    }
   }
 
   async erase(since: Cursor): Promise<void> {
