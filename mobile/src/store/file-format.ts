@@ -7,6 +7,7 @@ import type { Commit } from './state';
 
 const FORMAT = 1;
 const NEWLINE = 0x0a;
+const OPENING_BRACE = 0x7b;
 
 export type FileRole = 'journal' | 'snapshot' | 'unfinished' | 'damaged-journal' | 'damaged-snapshot';
 
@@ -71,5 +72,7 @@ export function decodeFile(bytes: Uint8Array): FileContent {
     else hasBadLines = true;
     start = end + 1;
   }
-  return { lines, hasBadLines, isTorn: start < bytes.length };
+  const isTorn = start < bytes.length;
+  // A write that was cut short leaves the start of a line. Anything else there is damage.
+  return { lines, isTorn, hasBadLines: hasBadLines || (isTorn && bytes[start] !== OPENING_BRACE) };
 }

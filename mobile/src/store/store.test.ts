@@ -176,10 +176,13 @@ describe('damage', () => {
     expect(named(files, 'damaged')).toHaveLength(1);
   });
 
-  test('a store that cannot be read is left alone, until the loss is accepted', async () => {
+  test.each([
+    ['other text', 'not a log\n'],
+    ['zeros, which end in no newline', '\0\0\0\0'],
+  ])('a store that holds only %s is left alone, until the loss is accepted', async (_, content) => {
     const { store, files, clock } = await openTestStore();
     await commitPair(store, 1);
-    damage(files, named(files, 'journal')[0], () => Buffer.from('not a log\n'));
+    damage(files, named(files, 'journal')[0], () => Buffer.from(content));
     const found = files.copy();
     await expect(openTestStore(files)).rejects.toThrow(UnreadableStoreError);
     expect(files.chunks).toEqual(found.chunks);
