@@ -40,6 +40,7 @@ test('each limit has its variable', () => {
 test.each([
   ['postgres://me:pw@db/sync', { kind: 'postgres', url: 'postgres://me:pw@db/sync' }],
   ['postgresql:///sync?host=/run/pg', { kind: 'postgres', url: 'postgresql:///sync?host=/run/pg' }],
+  ['postgres://db/sync?user=me@gym', { kind: 'postgres', url: 'postgres://db/sync?user=me@gym' }],
   ['data/sync.db', { kind: 'sqlite', file: resolve('data/sync.db') }],
   ['file:data/sync.db', { kind: 'sqlite', file: resolve('data/sync.db') }],
   ['file:///srv/my%20sync.db', { kind: 'sqlite', file: '/srv/my sync.db' }],
@@ -57,6 +58,9 @@ test.each([
   ['TRUSTED_PROXIES', 'true', 'TRUSTED_PROXIES must be a whole number of at least 0.'],
   ['DATABASE_URL', 'mysql://me:secret@db/sync', notADatabase],
   ['DATABASE_URL', 'postgres://me:secret@db:port/sync', notADatabase],
+  ['DATABASE_URL', 'postgres://me:2024/secret@db/sync', notADatabase],
+  ['DATABASE_URL', 'postgres://me:2024?secret@db/sync', notADatabase],
+  ['DATABASE_URL', 'postgres://me:2024#secret@db/sync', notADatabase],
   ['DATABASE_URL', 'host=db password=secret', notADatabase],
   ['DATABASE_URL', ':memory:', notADatabase],
   ['DATABASE_URL', 'file::memory:', notADatabase],

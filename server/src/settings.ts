@@ -33,8 +33,11 @@ function wholeNumber(min: number, max = Number.MAX_SAFE_INTEGER): z.ZodMiniType<
 }
 
 function parseDatabaseAddress(text: string): DatabaseAddress | undefined {
-  if (/^postgres(ql)?:\/\//.test(text))
-    return URL.canParse(text) ? { kind: 'postgres', url: text } : undefined;
+  if (/^postgres(ql)?:\/\//.test(text)) {
+    // A raw / ? or # ends the host early, and the password would be logged as a port and a database name.
+    const hasCutPassword = /\/\/[^/?#]*[/?#][^=]*@/.test(text);
+    return URL.canParse(text) && !hasCutPassword ? { kind: 'postgres', url: text } : undefined;
+  }
   if (text.startsWith('file:///')) return { kind: 'sqlite', file: fileURLToPath(text) };
   const path = text.replace(/^(file|sqlite):(?!\/\/)/, '');
   // Another scheme, connection options or a database in memory must not quietly become a file with an odd name.
