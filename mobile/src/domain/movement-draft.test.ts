@@ -29,6 +29,7 @@ test.each([
   ['Markløft', 'markloft'],
   ['Κάθισμα', 'ΚΑΘΙΣΜΑ'],
   ['Жим', 'жим'],
+  ['Farmer’s Walk', "farmer's walk"],
 ])('%s and %s are one name', (a, b) => expect(foldName(a)).toBe(foldName(b)));
 
 test.each([

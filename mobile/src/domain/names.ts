@@ -1,6 +1,6 @@
 /** The one fold that search, uniqueness and the grouping of synced movements share. */
 
-const plainLetters: Record<string, string> = {
+const plainForms: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
@@ -9,6 +9,8 @@ const plainLetters: Record<string, string> = {
   đ: 'd',
   ı: 'i',
   ς: 'σ',
+  // An iPhone types this for an apostrophe.
+  '’': "'",
 };
 
 export const MAX_NAME_LENGTH = 60;
@@ -23,7 +25,7 @@ export function foldName(name: string): string {
     .toLowerCase()
     .normalize('NFD')
     .replace(/([a-zæøα-ω])[\u0300-\u036f]+/g, '$1')
-    .replace(/[ßæœøłđıς]/g, (letter) => plainLetters[letter] ?? letter)
+    .replace(/[ßæœøłđıς’]/g, (letter) => plainForms[letter] ?? letter)
     .normalize('NFC');
 }
 
