@@ -26,6 +26,18 @@ beforeEach(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 
+test('a set of eight does not stay a max attempt by way of Bodyweight', async () => {
+  await tap('Log Result');
+  fireEvent.press(screen.getByRole('switch', { name: 'Achieved max attempt' }));
+  await tap('Bodyweight');
+  fireEvent.changeText(screen.getByLabelText('Reps'), '8');
+  await tap('Bodyweight');
+  fireEvent.changeText(screen.getByLabelText('Load'), '100');
+  await tap('Save');
+  expect(results()).toEqual([expect.objectContaining({ load: 100, reps: 8 })]);
+  expect(results()[0]).not.toHaveProperty('isMaxAttempt');
+});
+
 test('an estimate and a PR show apart, and are still there after a restart', async () => {
   await logResult({ Load: '100', Reps: '5' });
   expect(screen.getByText('Estimated 116.7 kg')).toBeOnTheScreen();

@@ -84,7 +84,7 @@ export function ResultSheet({ opened, result }: ResultSheetProps): ReactElement 
             preset="chip"
             label="Bodyweight"
             isOn={draft.isBodyweight}
-            onPress={() => change({ isBodyweight: !draft.isBodyweight })}
+            onPress={() => change({ isBodyweight: !draft.isBodyweight, isMaxAttempt: false })}
           />
         ) : undefined}
       </ScoreFields>
