@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { askToDiscard } from './dialog';
+import { ignoreSecondTap } from './second-tap';
 
 /**
  * Asks before a screen with unsaved changes is left. Returns the way to leave unasked, for saving:
@@ -20,6 +21,7 @@ export function useLeaveGuard(hasChanges: boolean): (task: () => void) => void {
   return (task) => {
     if (isLeaving.current) return;
     isLeaving.current = true;
+    ignoreSecondTap();
     task();
   };
 }

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { ignoreSecondTap } from '@/components/second-tap';
 import { notify } from '@/components/toast';
 import { useServices } from '@/hooks/use-services';
 import type { Offer, Product } from '@/purchases/billing';
@@ -34,6 +35,7 @@ export function useCheckout(onUnlocked?: () => void): Checkout {
     setIsBusy(false);
   };
   const succeed = (message: string): void => {
+    ignoreSecondTap();
     notify(message);
     onUnlocked?.();
   };
