@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 import { focusInPlace } from '@/platform/focus';
 import { colors, fontScaleCap, radius, size, space, type } from '@/theme/tokens';
 import { ErrorText } from './error-text';
 import { Input, type InputProps } from './input';
+import { selectOnFocus } from './select-on-focus';
 import { Column, flex, Line } from './stack';
 import { Text } from './text';
 
@@ -15,6 +16,8 @@ interface FieldProps extends Omit<InputProps, 'style' | 'ref'> {
   accessibleName?: string;
   /** A unit, after what is typed. */
   suffix?: string;
+  /** For moving the focus here from another field. */
+  inputRef?: RefObject<TextInput | null>;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,16 +30,18 @@ function Well(props: FieldProps & { look: keyof typeof wells }): ReactElement {
     suffix,
     look,
     autoFocus,
+    inputRef,
     style,
     ...inputProps
   } = props;
-  const input = useRef<TextInput>(null);
+  const ownRef = useRef<TextInput>(null);
+  const input = inputRef ?? ownRef;
   const [hasFocus, setHasFocus] = useState(false);
   const isWrong = isInvalid ?? error !== undefined;
 
   useEffect(() => {
     if (autoFocus && input.current) focusInPlace(input.current);
-  }, [autoFocus]);
+  }, [autoFocus, input]);
 
   return (
     <Column gap="tight" style={style}>
@@ -46,7 +51,13 @@ function Well(props: FieldProps & { look: keyof typeof wells }): ReactElement {
         onPress={() => input.current?.focus()}
         style={[styles.well, wells[look], hasFocus && styles.focused, isWrong && styles.wrong]}
       >
-        <Text aria-hidden preset={look === 'large' ? 'quiet' : 'small'} numberOfLines={1}>
+        <Text
+          aria-hidden
+          preset={look === 'large' ? 'quiet' : 'small'}
+          maxFontSizeMultiplier={fontScaleCap.large}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {label}
         </Text>
         <Line gap="tight">
@@ -65,7 +76,11 @@ function Well(props: FieldProps & { look: keyof typeof wells }): ReactElement {
               inputProps.onBlur?.(event);
             }}
           />
-          {suffix !== undefined && <Text preset="quiet">{suffix}</Text>}
+          {suffix !== undefined && (
+            <Text preset="quiet" maxFontSizeMultiplier={fontScaleCap.large}>
+              {suffix}
+            </Text>
+          )}
         </Line>
       </Pressable>
       <ErrorText>{error}</ErrorText>
@@ -77,18 +92,32 @@ export function TextField(props: FieldProps): ReactElement {
   return <Well look={props.multiline ? 'paragraph' : 'line'} {...props} />;
 }
 
+interface NumberFieldProps extends FieldProps {
+  isWhole?: boolean;
+  isSmall?: boolean;
+  /** Enter moves on to that field, in place of submitting half a score. */
+  nextRef?: RefObject<TextInput | null>;
+}
+
 /** Big enough to read at arm's length. */
 export function NumberField({
   isWhole,
   isSmall,
+  nextRef,
+  onSubmitEditing,
   ...props
-}: FieldProps & { isWhole?: boolean; isSmall?: boolean }): ReactElement {
+}: NumberFieldProps): ReactElement {
   return (
     <Well
       look={isSmall ? 'small' : 'large'}
       inputMode={isWhole ? 'numeric' : 'decimal'}
-      maxFontSizeMultiplier={fontScaleCap.large}
-      selectTextOnFocus
+      maxFontSizeMultiplier={fontScaleCap.typedNumber}
+      enterKeyHint={nextRef && 'next'}
+      submitBehavior={nextRef && 'submit'}
+      onSubmitEditing={(event) =>
+        nextRef?.current ? focusInPlace(nextRef.current) : onSubmitEditing?.(event)
+      }
+      {...selectOnFocus}
       {...props}
     />
   );

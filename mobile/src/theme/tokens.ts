@@ -112,5 +112,5 @@ export const type = {
 
 export const readoutSize = { large: 68, medium: 56, small: 44 } as const;
 
-/** How far text follows the system's size. Large type is capped sooner, or one word would fill the screen. */
-export const fontScaleCap = { readout: 1, large: 1.4, text: 2 } as const;
+/** How far text follows the system's size. Large type and the labels of controls are capped sooner, to stay whole. */
+export const fontScaleCap = { readout: 1, typedNumber: 1.2, large: 1.4, text: 2 } as const;

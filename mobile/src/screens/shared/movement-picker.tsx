@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/button';
 import { CardList } from '@/components/card-list';
 import { EmptyState } from '@/components/empty-state';
 import { useOverlay } from '@/components/overlay';
@@ -18,6 +20,8 @@ export function MovementPicker({ accepts, onPick }: MovementPickerProps): ReactE
   const { close } = useOverlay();
   const [query, setQuery] = useState('');
   const groups = useStored(({ index }) => index.groups());
+  const addMovement = (): void =>
+    router.navigate({ pathname: '/movement/new', params: { name: query.trim() } });
   return (
     <Sheet hasList title="Choose a movement">
       <CardList
@@ -27,7 +31,11 @@ export function MovementPicker({ accepts, onPick }: MovementPickerProps): ReactE
         renderRow={({ movement }) => (
           <MovementRow movementId={movement.id} onPress={(id) => close(() => onPick(id))} />
         )}
-        empty={<EmptyState title="No movement found" detail="Movements are added on Home." />}
+        empty={
+          <EmptyState title="No movement found">
+            <Button label="Add movement" onPress={() => close(addMovement)} />
+          </EmptyState>
+        }
       />
     </Sheet>
   );

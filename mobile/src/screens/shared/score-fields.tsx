@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { ErrorText } from '@/components/error-text';
 import { NumberField } from '@/components/field';
 import { Segmented } from '@/components/segmented';
@@ -30,6 +30,7 @@ interface ScoreFieldsProps {
 }
 
 function TimeFields({ rule, draft, errors, onChange, onSubmit, autoFocus }: ScoreFieldsProps): ReactElement {
+  const seconds = useRef<TextInput>(null);
   const isMain = rule.time === 'required';
   return (
     <Column gap="tight">
@@ -46,6 +47,8 @@ function TimeFields({ rule, draft, errors, onChange, onSubmit, autoFocus }: Scor
             autoFocus={autoFocus && isMain && part === 'minutes'}
             onChangeText={(text) => onChange({ ...draft, time: typeDuration(draft.time, part, text) })}
             onSubmitEditing={onSubmit}
+            inputRef={part === 'seconds' ? seconds : undefined}
+            nextRef={part === 'minutes' ? seconds : undefined}
             style={flex.fill}
           />
         ))}
@@ -69,6 +72,8 @@ function Conversion({ rule, draft }: Pick<ScoreFieldsProps, 'rule' | 'draft'>): 
 export function ScoreFields(props: ScoreFieldsProps): ReactElement {
   const { rule, draft, errors, onChange, onSubmit, without = [], held, autoFocus, children } = props;
   const numbers = numberFields(rule, draft.units).filter(([field]) => !without.includes(field));
+  const reps = useRef<TextInput>(null);
+  const asksReps = held !== 'reps' && numbers.some(([field]) => field === 'reps');
   const unitKind = without.includes(rule.mainField) ? undefined : rule.unitKind;
   return (
     <Column>
@@ -85,6 +90,8 @@ export function ScoreFields(props: ScoreFieldsProps): ReactElement {
               autoFocus={autoFocus && index === 0}
               onChangeText={(text) => onChange({ ...draft, numbers: { ...draft.numbers, [field]: text } })}
               onSubmitEditing={onSubmit}
+              inputRef={field === 'reps' ? reps : undefined}
+              nextRef={asksReps && field !== 'reps' ? reps : undefined}
               style={flex.fill}
             />
           ))}

@@ -1,0 +1,12 @@
+import type * as Phone from './select-on-focus';
+
+/** React Native for Web selects on a timer. A key that comes first is then selected too, and lost to the next. */
+export const selectOnFocus: typeof Phone.selectOnFocus = {
+  onFocus: ({ target }) => {
+    const input = target as unknown as HTMLInputElement;
+    const { value } = input;
+    input.select();
+    // Safari puts the caret where the tap was, after this event.
+    setTimeout(() => input.matches(':focus') && input.value === value && input.select());
+  },
+};

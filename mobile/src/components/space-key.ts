@@ -1,0 +1,2 @@
+/** A phone's system does this itself. */
+export function pressWithSpaceKey(): void {}
