@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius, size, space, type Tone } from '@/theme/tokens';
+import { colors, fontScaleCap, size, space, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './icon';
 import { Text, type TextPreset } from './text';
 import { Touchable } from './touchable';
@@ -42,10 +42,14 @@ export function Button(props: ButtonProps): ReactElement {
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor, minHeight: look.height }, style]}
+      style={[
+        styles.button,
+        { backgroundColor, minHeight: look.height, borderRadius: look.height / 2 },
+        style,
+      ]}
     >
       {icon && <Icon name={icon} tone={tone} isSmall={icon === 'lock' || preset === 'chip'} />}
-      <Text preset={look.text} tone={tone} style={styles.label}>
+      <Text preset={look.text} tone={tone} maxFontSizeMultiplier={fontScaleCap.large} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -60,7 +64,6 @@ const styles = StyleSheet.create({
     gap: space.related,
     paddingHorizontal: space.inset,
     paddingVertical: space.tight,
-    borderRadius: radius.round,
   },
   label: { flexShrink: 1, textAlign: 'center' },
 });

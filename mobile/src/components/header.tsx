@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { size, space } from '@/theme/tokens';
+import { fontScaleCap, size, space } from '@/theme/tokens';
 import { Line } from './stack';
 import { Text } from './text';
 
@@ -11,14 +11,18 @@ interface HeaderProps {
   actions?: ReactNode;
 }
 
+/** A longer title is a movement's name, which is set smaller so that all of it shows. */
+const LONG_TITLE = 30;
+
 export function Header({ title, leading, actions }: HeaderProps): ReactElement {
+  const centredPreset = title.length > LONG_TITLE ? 'control' : 'header';
   return (
     <Line style={styles.header}>
       {leading && <Line style={styles.side}>{leading}</Line>}
       <Text
         role="heading"
-        preset={leading ? 'header' : 'title'}
-        numberOfLines={3}
+        preset={leading ? centredPreset : 'title'}
+        maxFontSizeMultiplier={fontScaleCap.large}
         style={[styles.title, leading ? styles.centred : undefined]}
       >
         {title}

@@ -22,7 +22,8 @@ export function LoadedBar({ perSide, barbell, note }: LoadedBarProps): ReactElem
           {formatPlates(perSide)}
           {perSide.length > 0 && <Text preset="quiet"> per side</Text>}
         </Text>
-        {note !== undefined && <Text preset="quiet">{note}</Text>}
+        {/* Its line is kept, so that what is below does not move under a thumb. */}
+        <Text preset="quiet">{note ?? '\u00a0'}</Text>
       </View>
     </Column>
   );

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, size, space, type Tone } from '@/theme/tokens';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { colors, fontScaleCap, radius, size, space, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './icon';
 import { flex } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const hasLargeText = PixelRatio.getFontScale() > fontScaleCap.large;
 
 interface RowTextProps {
   title: string;
@@ -12,9 +14,9 @@ interface RowTextProps {
   tone?: Tone;
 }
 
-function RowText({ title, detail, tone }: RowTextProps): ReactElement {
+function RowText({ title, detail, tone, wraps }: RowTextProps & { wraps?: boolean }): ReactElement {
   return (
-    <View style={flex.fill}>
+    <View style={wraps ? flex.grow : flex.fill}>
       <Text preset="row" tone={tone}>
         {title}
       </Text>
@@ -43,16 +45,19 @@ export function Row({
   children,
   ...text
 }: RowProps): ReactElement {
+  // In large text a value goes under the title, where it would squeeze the title's words apart.
+  const wraps = hasLargeText && Boolean(children);
+  const style = wraps ? [styles.row, styles.wrapping] : styles.row;
   const content = (
     <>
-      <RowText {...text} />
+      <RowText {...text} wraps={wraps} />
       {children}
       {icon && <Icon name={icon} tone="quiet" isSmall={icon !== 'forward'} />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable aria-label={accessibleName} disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-label={accessibleName} disabled={isDisabled} onPress={() => onPress()} style={style}>
       {content}
     </Touchable>
   );
@@ -112,6 +117,7 @@ const styles = StyleSheet.create({
     minHeight: size.row,
     paddingVertical: space.related,
   },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', alignContent: 'center', rowGap: 0 },
   track: {
     ...size.switchTrack,
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius, size, space } from '@/theme/tokens';
+import { colors, fontScaleCap, radius, size, space } from '@/theme/tokens';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Input } from './input';
@@ -23,6 +23,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         onChangeText={onChange}
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={fontScaleCap.large}
         style={styles.input}
       />
       {value !== '' && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius, size, space } from '@/theme/tokens';
+import { colors, fontScaleCap, radius, size, space } from '@/theme/tokens';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -53,6 +53,7 @@ export function Segmented<Value extends string>(props: SegmentedProps<Value>): R
               <Text
                 preset="control"
                 tone={isChosen ? 'onAction' : 'quiet'}
+                maxFontSizeMultiplier={fontScaleCap.large}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >

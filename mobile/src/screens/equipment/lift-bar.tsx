@@ -7,6 +7,7 @@ import { NumberField } from '@/components/field';
 import { showOverlay, useOverlay } from '@/components/overlay';
 import { RadioRow } from '@/components/row';
 import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
 import type { Movement } from '@/domain/entities';
 import type { LiftSetup } from '@/domain/equipment';
 import { readMeasure } from '@/domain/equipment-draft';
@@ -53,11 +54,12 @@ function LiftBarSheet({ movement, unit }: { movement: Movement; unit: LoadUnit }
 
   return (
     <Sheet
-      title={`Bar for ${movement.name}`}
+      title="Bar"
       height="medium"
       hasChanges={typed !== openedOn}
       footer={<Button label="Save" onPress={save} />}
     >
+      <Text tone="quiet">{movement.name}</Text>
       <View role="radiogroup" aria-label="Bar">
         <Card>
           {choice('usual', 'The usual bar', `${usualBar} ${unit}, from Equipment`)}

@@ -18,7 +18,7 @@ import {
   type EquipmentDraft,
 } from '@/domain/equipment-draft';
 import { formatCount } from '@/domain/format';
-import { size } from '@/theme/tokens';
+import { fontScaleCap, size } from '@/theme/tokens';
 
 interface PlateListProps {
   draft: EquipmentDraft;
@@ -51,7 +51,12 @@ export function PlateList({ draft, error: saveError, onChange }: PlateListProps)
           return (
             <Line key={weight} role="group" aria-label={`${name} plates`} style={styles.row}>
               <PlateSwatch value={weight} unit={unit} />
-              <Text preset="row" tone={pairs > 0 ? 'text' : 'quiet'} style={flex.fill}>
+              <Text
+                preset="row"
+                tone={pairs > 0 ? 'text' : 'quiet'}
+                maxFontSizeMultiplier={fontScaleCap.large}
+                style={flex.fill}
+              >
                 {name}
               </Text>
               <IconButton
@@ -60,7 +65,13 @@ export function PlateList({ draft, error: saveError, onChange }: PlateListProps)
                 label={pairs > 0 ? `One pair fewer of ${name}` : `Remove ${name}`}
                 onPress={() => setPairs(pairs - 1)}
               />
-              <Text preset="quiet" tone="text" aria-live="polite" style={styles.count}>
+              <Text
+                preset="quiet"
+                tone="text"
+                aria-live="polite"
+                maxFontSizeMultiplier={fontScaleCap.large}
+                style={styles.count}
+              >
                 {formatCount(pairs, 'pair')}
               </Text>
               <IconButton

@@ -15,6 +15,7 @@ import { useServices } from '@/hooks/use-services';
 import { useToday } from '@/hooks/use-today';
 import type { Product } from '@/purchases/billing';
 import { UNREACHABLE_MESSAGE } from '@/purchases/paid-tier';
+import { fontScaleCap } from '@/theme/tokens';
 import { describeAccess, describeOffer, productNames } from './tier-words';
 import { useCheckout } from './use-checkout';
 
@@ -44,8 +45,14 @@ export function Paywall({ onUnlocked }: { onUnlocked?: () => void }): ReactEleme
       footer={
         <>
           <ErrorText>{error ?? (offers === 'unreachable' ? UNREACHABLE_MESSAGE : undefined)}</ErrorText>
-          <Text preset="small">{terms}</Text>
           {offers === 'unreachable' && <Button label="Try again" onPress={reload} />}
+          {/* On a small screen the offers are out of sight, and the button is not. */}
+          {chosen && (
+            <Text
+              preset="small"
+              maxFontSizeMultiplier={fontScaleCap.large}
+            >{`${describeOffer(chosen)}. ${terms}`}</Text>
+          )}
           {chosen && (
             <Button
               label={chosen.trialEligible ? 'Start free trial' : 'Buy'}

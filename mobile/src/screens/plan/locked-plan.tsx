@@ -23,13 +23,9 @@ export function LockedPlan({ plan, movement }: { plan: Plan; movement: Movement 
     <Screen
       title="Plan Session"
       parent="/plans"
-      footer={
-        <>
-          <Text preset="quiet">Changing or starting a plan needs the paid tier.</Text>
-          <Button icon="lock" label="Start" onPress={() => router.navigate('/paywall')} />
-        </>
-      }
+      footer={<Button icon="lock" label="Start" onPress={() => router.navigate('/paywall')} />}
     >
+      <Text preset="quiet">Changing or starting a plan needs the paid tier.</Text>
       <Card>
         <Row title={movement.name} detail={describeMax(oneRmSource, { value: oneRm, unit }) + share} />
       </Card>

@@ -1,14 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { ask } from '@/components/dialog';
 import { ErrorText } from '@/components/error-text';
 import { IconButton } from '@/components/icon-button';
 import { LoadUnitPicker } from '@/components/load-unit-picker';
 import { showOverlay } from '@/components/overlay';
-import { Row } from '@/components/row';
 import { goBack, Screen } from '@/components/screen';
 import { flex, Line } from '@/components/stack';
 import { notify } from '@/components/toast';
@@ -25,6 +22,7 @@ import { useUnits } from '@/hooks/use-units';
 import { Paywall } from '@/screens/paywall/paywall';
 import { MovementPicker } from '@/screens/shared/movement-picker';
 import { savePlan, type PlanTarget } from '@/store/plan-actions';
+import { LiftButton } from './lift-button';
 import { LockedPlan } from './locked-plan';
 import { PlanMax } from './plan-max';
 import { askForPlanName } from './plan-prompts';
@@ -103,16 +101,11 @@ export function PlanForm({
         </>
       }
     >
-      <Line>
-        <View style={flex.fill}>
-          <Card>
-            <Row
-              title={log.movement.name}
-              icon="forward"
-              onPress={() => showOverlay(<MovementPicker accepts={hasWorkingWeights} onPick={changeLift} />)}
-            />
-          </Card>
-        </View>
+      <Line isSpread>
+        <LiftButton
+          name={log.movement.name}
+          onPress={() => showOverlay(<MovementPicker accepts={hasWorkingWeights} onPick={changeLift} />)}
+        />
         <LoadUnitPicker value={unit} onChange={(chosen) => change({ max: { ...draft.max, unit: chosen } })} />
       </Line>
       <PlanMax log={log} draft={draft} review={review} setup={setup} onChange={change} />

@@ -65,12 +65,14 @@ export function SavedPlan({ log, plan }: Required<PlanTarget>): ReactElement {
         <Text preset="row">{title}</Text>
         <Text preset="quiet">{summarizePlan(plan)}</Text>
       </Touchable>
-      <Line>
-        <Text preset="quiet" tone="text" style={flex.fill}>
+      <Line isSpread>
+        <Text preset="quiet" tone="text" style={flex.shrink}>
           {describeMax(oneRmSource, { value: oneRm, unit })}
         </Text>
-        <Button preset="chip" label="Start" icon={isPaid ? undefined : 'lock'} onPress={start} />
-        <IconButton icon="more" label={`More for ${title}`} onPress={showMenu} />
+        <Line style={styles.actions}>
+          <Button preset="chip" label="Start" icon={isPaid ? undefined : 'lock'} onPress={start} />
+          <IconButton icon="more" label={`More for ${title}`} onPress={showMenu} />
+        </Line>
       </Line>
       {moved && (
         <Button
@@ -85,5 +87,6 @@ export function SavedPlan({ log, plan }: Required<PlanTarget>): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  actions: { marginLeft: 'auto' },
   item: { paddingVertical: space.inline },
 });

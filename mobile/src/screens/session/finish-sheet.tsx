@@ -36,7 +36,7 @@ export function FinishSheet({ session }: { session: Session }): ReactElement {
 
   return (
     <Sheet
-      title={session.movementName}
+      title="Finish Session"
       height={results.length > 0 ? 'tall' : 'short'}
       footer={
         <>
@@ -45,6 +45,7 @@ export function FinishSheet({ session }: { session: Session }): ReactElement {
         </>
       }
     >
+      <Text preset="row">{session.movementName}</Text>
       <Text preset="quiet">
         {results.length === 0 ? 'Nothing to log.' : `${formatCount(results.length, 'set')} to log.`}
         {leftOut > 0 && ` Left out: ${formatCount(leftOut, 'set')} missed or not ticked.`}

@@ -37,10 +37,12 @@ export function SetRow({ set, number, unit, isCurrent, onToggle, onEdit }: SetRo
         >
           {isDone && <Icon name={isMiss ? 'close' : 'check'} tone="onAction" />}
         </View>
-        <Text preset={isDone ? 'body' : 'row'} tone={isDone ? 'quiet' : 'text'} style={flex.fill}>
-          {words}
-        </Text>
-        <Text preset="quiet">{set.isWarmUp ? 'Warm-up' : `${formatEntered(set.percent)}%`}</Text>
+        <Line isSpread style={styles.words}>
+          <Text preset={isDone ? 'body' : 'row'} tone={isDone ? 'quiet' : 'text'} style={flex.shrink}>
+            {words}
+          </Text>
+          <Text preset="quiet">{set.isWarmUp ? 'Warm-up' : `${formatEntered(set.percent)}%`}</Text>
+        </Line>
       </Touchable>
       <View style={styles.edit}>
         <IconButton isBare icon="edit" tone="quiet" label={`Change set ${number}`} onPress={onEdit} />
@@ -51,6 +53,7 @@ export function SetRow({ set, number, unit, isCurrent, onToggle, onEdit }: SetRo
 
 const styles = StyleSheet.create({
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.inline, minHeight: size.row },
+  words: { flex: 1, rowGap: 0, paddingVertical: space.tight },
   box: {
     width: size.checkbox,
     height: size.checkbox,

@@ -35,8 +35,8 @@ function WorkingWeights({ log: { movement, bests } }: { log: MovementLog }): Rea
 
   return (
     <Screen title="Working weights" parent={movementPath(movement.id)}>
-      <Line>
-        <Text preset="value" style={flex.fill}>
+      <Line isSpread>
+        <Text preset="header" style={flex.shrink}>
           {movement.name}
         </Text>
         <LoadUnitPicker value={unit} onChange={(chosen) => setDraft({ ...draft, unit: chosen })} />
