@@ -85,6 +85,12 @@ export class Lifter {
     await expect(this.page.locator('[role=dialog]')).toHaveCount(0);
   }
 
+  /** Leaves the sheet or dialog that is open. */
+  async dismiss() {
+    await this.page.keyboard.press('Escape');
+    await expect(this.page.locator('[role=dialog]')).toHaveCount(0);
+  }
+
   async expectAccessible() {
     const { violations } = await new AxeBuilder({ page: this.page }).analyze();
     const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
