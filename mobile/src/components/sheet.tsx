@@ -71,6 +71,9 @@ export function Sheet(props: SheetProps): ReactElement {
         accessibilityLabel={null}
         snapPoints={[shownHeight]}
         enableDynamicSizing={false}
+        enableOverDrag={false}
+        // Or it keeps room below itself for dragging, into which a browser scrolls to show a field.
+        overDragResistanceFactor={0}
         enableContentPanningGesture={false}
         enablePanDownToClose={!hasChanges}
         animationConfigs={animation}
