@@ -53,7 +53,14 @@ export const openStoreFiles: typeof Phone.openStoreFiles = async (onTakenOver) =
     },
     read: async (name) => {
       const chunks = await database.getAllFromIndex('chunks', 'name', name);
-      return new Uint8Array(await new Blob(chunks.map(({ bytes }) => bytes)).arrayBuffer());
+      // Not through a Blob, whose bytes go to the browser's own process and back.
+      const file = new Uint8Array(chunks.reduce((size, { bytes }) => size + bytes.length, 0));
+      let end = 0;
+      for (const { bytes } of chunks) {
+        file.set(bytes, end);
+        end += bytes.length;
+      }
+      return file;
     },
     append: (name, text) => write((chunks) => chunks.add({ name, bytes: new TextEncoder().encode(text) })),
     move: (from, to) =>

@@ -6,17 +6,18 @@ import type { SlotWrite } from './slot';
 import type { Commit, State } from './state';
 
 /** Saved whole or not at all. */
-export interface Change {
-  edits?: readonly Edit[];
+export type Change = (
+  | { edits?: readonly Edit[]; inOldVault?: never }
+  /** Versions from the vault of the sync code before. Those that win wait to be sent, with their stamps. */
+  | { edits?: never; inOldVault: readonly Entity[] }
+) & {
   slots?: readonly SlotWrite[];
   /** Versions known to be on the server, whether pulled or just pushed. */
   onServer?: readonly Entity[];
-  /** Versions from the vault of the sync code before. Those that win wait to be sent, with their stamps. */
-  inOldVault?: readonly Entity[];
   cursor?: string;
   /** Marks everything as waiting to be sent and forgets the cursor. */
   restartsSync?: true;
-}
+};
 
 const droppedFromTombstone: { [Field in keyof Result]?: undefined } = {
   load: undefined,

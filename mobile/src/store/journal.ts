@@ -15,6 +15,8 @@ export interface JournalPosition {
 const RETRY_DELAY = 5000;
 const QUIET_BEFORE_SNAPSHOT = 2000;
 const SMALLEST_JOURNAL_TO_COMPACT = 64 * 1024;
+/** A journal's many short lines open far more slowly than a snapshot of the same size. */
+const SNAPSHOT_TO_JOURNAL = 16;
 
 export class Journal {
   /** Why the queued commits are not on disk. */
@@ -53,7 +55,7 @@ export class Journal {
     if (error) {
       for (const { report } of this.queue) report(false);
       this.cancelTimer = this.clock.after(RETRY_DELAY, () => void this.flush());
-    } else if (journalSize > Math.max(snapshotSize, SMALLEST_JOURNAL_TO_COMPACT)) {
+    } else if (journalSize > Math.max(snapshotSize / SNAPSHOT_TO_JOURNAL, SMALLEST_JOURNAL_TO_COMPACT)) {
       this.cancelTimer = this.clock.after(QUIET_BEFORE_SNAPSHOT, () => void this.compact());
     }
     if (error === this.error) return;

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Directory, Paths } from 'expo-file-system';
 import { closeOverlays } from '@/components/overlay';
-import { useLaunch } from '@/screens/shell/launch';
+import { launch, useLaunch } from '@/screens/shell/launch';
 
 export { screen };
 
@@ -19,6 +19,7 @@ export async function launchApp(initialUrl = '/') {
     jest.clearAllTimers();
     useLaunch.setState({ stage: 'idle' }, true);
   }
+  void launch();
   renderRouter(`${__dirname}/../app`, { initialUrl });
   await pass();
 }

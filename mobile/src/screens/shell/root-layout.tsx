@@ -15,7 +15,7 @@ import { ServicesContext } from '@/hooks/use-services';
 import { fontFiles } from '@/theme/font-files';
 import { colors } from '@/theme/tokens';
 import { AppFrame } from './app-frame';
-import { launch, useLaunch } from './launch';
+import { useLaunch } from './launch';
 import { StoreNotice } from './store-notice';
 import { CrashScreen, LaunchFailedScreen, TakenOverScreen } from './trouble-screen';
 
@@ -48,7 +48,6 @@ export function RootLayout(): ReactElement | null {
   const state = useLaunch();
   const isReady = (hasFonts || fontError !== null) && state.stage !== 'idle' && state.stage !== 'opening';
 
-  useEffect(() => void launch(), []);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

@@ -1,0 +1,5 @@
+import 'expo-router/entry';
+import { launch } from '@/screens/shell/launch';
+
+// Before the first draw, so that the log is read while the routes and fonts load.
+void launch();
