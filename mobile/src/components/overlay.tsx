@@ -58,8 +58,8 @@ interface OverlayControl {
 }
 
 export function useOverlay(): OverlayControl {
-  const layer = use(LayerContext);
-  return { isClosing: layer?.isClosing ?? false, close: (task) => closeLayer(layer?.id, task) };
+  const { id, isClosing = false } = use(LayerContext) ?? {};
+  return { isClosing, close: (task) => closeLayer(id, task) };
 }
 
 /** Android's back button, or Escape, goes to the overlay on top. */

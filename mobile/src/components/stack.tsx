@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { stylesFor } from '@/theme/token-styles';
 import { space } from '@/theme/tokens';
 
 interface StackProps extends ViewProps {
@@ -7,7 +8,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'inline', style, ...props }: StackProps): ReactElement {
-  return <View style={[{ gap: space[gap] }, style]} {...props} />;
+  return <View style={[gaps[gap], style]} {...props} />;
 }
 
 interface LineProps extends StackProps {
@@ -16,9 +17,7 @@ interface LineProps extends StackProps {
 }
 
 export function Line({ gap = 'related', isSpread, style, ...props }: LineProps): ReactElement {
-  return (
-    <View style={[styles.line, isSpread && styles.spread, { columnGap: space[gap] }, style]} {...props} />
-  );
+  return <View style={[styles.line, isSpread && styles.spread, columnGaps[gap], style]} {...props} />;
 }
 
 /** For a child of a line or a column. */
@@ -29,6 +28,9 @@ export const flex = StyleSheet.create({
   wide: { flexGrow: 3, flexShrink: 1 },
   shrink: { flexShrink: 1 },
 });
+
+const gaps = stylesFor(space, (gap) => ({ gap }));
+const columnGaps = stylesFor(space, (columnGap) => ({ columnGap }));
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },

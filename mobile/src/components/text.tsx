@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { stylesFor } from '@/theme/token-styles';
 import { colors, fontScaleCap, type, type Tone } from '@/theme/tokens';
 
 export type TextPreset = keyof typeof type;
@@ -10,10 +11,11 @@ interface TextProps extends NativeTextProps {
 }
 
 const presets = StyleSheet.create(type);
+const tones = stylesFor(colors, (color) => ({ color }));
 const quietPresets: TextPreset[] = ['quiet', 'label', 'small'];
 
 export function Text({ preset = 'body', tone, style, ...props }: TextProps): ReactElement {
-  const color = colors[tone ?? (quietPresets.includes(preset) ? 'quiet' : 'text')];
+  const color = tones[tone ?? (quietPresets.includes(preset) ? 'quiet' : 'text')];
   const cap = type[preset].fontSize > type.row.fontSize ? fontScaleCap.large : fontScaleCap.text;
-  return <NativeText maxFontSizeMultiplier={cap} style={[presets[preset], { color }, style]} {...props} />;
+  return <NativeText maxFontSizeMultiplier={cap} style={[presets[preset], color, style]} {...props} />;
 }

@@ -45,7 +45,13 @@ test('no run of logs, edits, deletes and undos makes an estimate a PR, or the in
         ]).toEqual([1, true]);
       lasts.push(...results.slice(-1));
     }
-    expect(store.index.byLastResult().map(({ last }) => last)).toEqual(lasts.sort(byDateThenEntry).reverse());
+    const latestFirst = lasts.sort(byDateThenEntry).reverse();
+    for (const count of [1, 10]) {
+      const recent = store.index
+        .recent(count)
+        .map(({ movement }) => store.index.log(movement.id).results.at(-1));
+      expect(recent).toEqual(latestFirst.slice(0, count));
+    }
   }
 
   await fc.assert(
@@ -98,7 +104,7 @@ test('the last result is the one with the latest date, then the latest entered, 
   await addResult(store, squat, { load: 105, reps: 5 });
   await addResult(store, squat, { load: 90, reps: 5, date: '2024-01-01' });
   await addResult(store, bench, { load: 60, reps: 5, date: '2024-06-01' });
-  expect(store.index.byLastResult().map(({ last }) => last.load)).toEqual([105, 60]);
+  expect(store.index.recent(10).map(({ movement }) => movement.id)).toEqual([squat, bench]);
 });
 
 test('deleting or lowering the PR hands it to the next best, and only a better result announces one', async () => {

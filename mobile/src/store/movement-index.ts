@@ -77,22 +77,24 @@ export class MovementIndex {
     return this.sortedGroups;
   }
 
-  /** The groups that have results, the last logged first. */
-  byLastResult(): { group: MovementGroup; last: Result }[] {
-    return this.groups()
-      .flatMap((group) => {
-        const lasts = group.members.flatMap(({ id }) => this.lists(id).result.last() ?? []);
-        const last = lasts.sort(byDateThenEntry).at(-1);
-        return last ? [{ group, last }] : [];
-      })
-      .sort((a, b) => byDateThenEntry(b.last, a.last));
+  /** The groups that were last logged on, the latest first. */
+  recent(count: number): MovementGroup[] {
+    const latest: { group: MovementGroup; last: Result }[] = [];
+    for (const group of this.groups()) {
+      const last = this.lastResultOf(group);
+      if (!last) continue;
+      const place = latest.findLastIndex((entry) => byDateThenEntry(entry.last, last) > 0) + 1;
+      if (place < count) latest.splice(place, 0, { group, last });
+      latest.length = Math.min(latest.length, count);
+    }
+    return latest.map(({ group }) => group);
   }
 
   /** Every movement's results of that day, oldest first. */
   loggedOn(today: Day): Result[] {
-    return this.byLastResult()
-      .filter(({ last }) => last.date >= today)
-      .flatMap(({ group }) => this.logOf(group).results.filter(({ date }) => date === today))
+    return this.groups()
+      .filter((group) => (this.lastResultOf(group)?.date ?? '') >= today)
+      .flatMap((group) => this.logOf(group).results.filter(({ date }) => date === today))
       .sort(byEntry);
   }
 
@@ -108,6 +110,15 @@ export class MovementIndex {
     this.groups();
     const group = this.groupByMemberId.get(movementId);
     return group && this.logOf(group);
+  }
+
+  private lastResultOf({ members }: MovementGroup): Result | undefined {
+    let latest: Result | undefined;
+    for (const { id } of members) {
+      const last = this.lists(id).result.last();
+      if (last && (!latest || byDateThenEntry(last, latest) > 0)) latest = last;
+    }
+    return latest;
   }
 
   private logOf(group: MovementGroup): MovementLog {
@@ -152,7 +163,7 @@ export class MovementIndex {
     const group = this.groupByMemberId.get(entity.movementId);
     const cached = group && this.logs.get(group);
     if (cached) cached.isCurrent = false;
-    if (this.movements.get(entity.movementId)?.deleted) this.sortedGroups = undefined;
+    if (this.sortedGroups && this.movements.get(entity.movementId)?.deleted) this.sortedGroups = undefined;
     const list: unknown = this.lists(entity.movementId)[entity.kind];
     return list instanceof OrderedList ? (list as OrderedList<Result | Goal | Plan>) : undefined;
   }

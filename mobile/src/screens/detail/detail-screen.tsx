@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { CardList } from '@/components/card-list';
 import { IconButton } from '@/components/icon-button';
 import { showOverlay } from '@/components/overlay';
 import { Screen } from '@/components/screen';
+import { Column } from '@/components/stack';
 import type { Result } from '@/domain/entities';
 import { useServices } from '@/hooks/use-services';
 import { ResultSheet } from '@/screens/result-sheet/result-sheet';
@@ -14,10 +15,15 @@ import { updateMovement } from '@/store/movement-actions';
 import type { MovementLog } from '@/store/movement-index';
 import { HistoryRow } from './history-row';
 import { Overview } from './overview';
+import { Progress } from './progress';
 
 function Detail({ log }: { log: MovementLog }): ReactElement {
   const { store } = useServices();
   const { id, name, isFavorite } = log.movement;
+  // The record answers the touch. What grows with the log is drawn just after it, and can be interrupted.
+  const past = useDeferredValue<MovementLog | null>(log, null);
+  const record = past?.bests.record;
+  const { rule } = log;
 
   // It reads the log when tapped, so it stays the same function and a save draws one new row.
   const openSheet = (result?: Result): void => {
@@ -48,16 +54,16 @@ function Detail({ log }: { log: MovementLog }): ReactElement {
       footer={<Button label="Log Result" onPress={openSheet} />}
     >
       <CardList
-        header={<Overview log={log} />}
-        items={[...log.results].reverse()}
+        header={
+          <Column>
+            <Overview log={log} />
+            {past && <Progress log={past} />}
+          </Column>
+        }
+        items={past ? [...past.results].reverse() : []}
         keyOf={(result) => result.id}
         renderRow={(result) => (
-          <HistoryRow
-            result={result}
-            rule={log.rule}
-            isRecord={result === log.bests.record}
-            onPress={openSheet}
-          />
+          <HistoryRow result={result} rule={rule} isRecord={result === record} onPress={openSheet} />
         )}
       />
     </Screen>

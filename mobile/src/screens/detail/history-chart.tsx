@@ -4,7 +4,7 @@ import Svg, { Circle, Line as SvgLine, Polyline } from 'react-native-svg';
 import { Panel } from '@/components/card';
 import { Line } from '@/components/stack';
 import { Text } from '@/components/text';
-import { dailyBests, thinOut } from '@/domain/daily-bests';
+import { dailyBests, thinOut, type Series } from '@/domain/daily-bests';
 import { dayNumber, formatRecentDay, type Day } from '@/domain/day';
 import type { Result, Score } from '@/domain/entities';
 import { formatReading } from '@/domain/format';
@@ -12,6 +12,11 @@ import { useToday } from '@/hooks/use-today';
 import { useUnits } from '@/hooks/use-units';
 import type { MovementLog } from '@/store/movement-index';
 import { colors, size, space } from '@/theme/tokens';
+
+interface ChartProps {
+  log: MovementLog;
+  goal?: Score;
+}
 
 const MOST_POINTS = 80;
 const EDGE = size.chartDot + size.hairline;
@@ -22,18 +27,15 @@ function scale(values: number[], from: number, to: number): (value: number) => n
   return (value) => from + (to - from) * (max === min ? 0.5 : (value - min) / (max - min));
 }
 
-export function HistoryChart({ log, goal }: { log: MovementLog; goal?: Score }): ReactElement | null {
+function Chart({ log, goal, series: { rule, days } }: ChartProps & { series: Series }): ReactElement | null {
   const units = useUnits();
   const today = useToday();
   const [width, setWidth] = useState(0);
   const [touchedDay, setTouchedDay] = useState<Day>();
 
-  const series = dailyBests(log.movement, log.results);
-  const days = thinOut(series, MOST_POINTS);
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last || first === last) return null;
 
-  const { rule } = series;
   const goalLevel = goal && rule === log.rule ? [rule.measure(goal)] : [];
   const toX = scale([dayNumber(first.result.date), dayNumber(last.result.date)], EDGE, width - EDGE);
   const toY = scale(
@@ -114,4 +116,10 @@ export function HistoryChart({ log, goal }: { log: MovementLog; goal?: Score }):
       </Line>
     </Panel>
   );
+}
+
+/** Apart from the drawing, so that a finger moving over the chart does not go through every result again. */
+export function HistoryChart({ log, goal }: ChartProps): ReactElement {
+  const series = dailyBests(log.movement, log.results);
+  return <Chart log={log} goal={goal} series={{ ...series, days: thinOut(series, MOST_POINTS) }} />;
 }

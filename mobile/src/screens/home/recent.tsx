@@ -8,12 +8,7 @@ import { openMovement } from '@/screens/shared/open-movement';
 const RECENT_COUNT = 10;
 
 export function Recent(): ReactElement | null {
-  const ids = useStored(({ index }) =>
-    index
-      .byLastResult()
-      .slice(0, RECENT_COUNT)
-      .map(({ group }) => group.movement.id),
-  );
+  const ids = useStored(({ index }) => index.recent(RECENT_COUNT).map(({ movement }) => movement.id));
   if (ids.length === 0) return null;
   return (
     <Section title="Recent">

@@ -28,10 +28,10 @@ afterEach(() => jest.restoreAllMocks());
 
 test('a set of eight does not stay a max attempt by way of Bodyweight', async () => {
   await tap('Log Result');
-  fireEvent.press(screen.getByRole('switch', { name: 'Achieved max attempt' }));
-  await tap('Bodyweight');
+  await tap('Achieved max attempt', 'switch');
+  await tap('Bodyweight', 'switch');
   fireEvent.changeText(screen.getByLabelText('Reps'), '8');
-  await tap('Bodyweight');
+  await tap('Bodyweight', 'switch');
   fireEvent.changeText(screen.getByLabelText('Load'), '100');
   await tap('Save');
   expect(results()).toEqual([expect.objectContaining({ load: 100, reps: 8 })]);

@@ -15,7 +15,6 @@ import { draftOfResult, newResultDraft, readResult, withMaxAttempt } from '@/dom
 import { dateError, type ResultValues } from '@/domain/result-rules';
 import { useDraft } from '@/hooks/use-draft';
 import { useServices } from '@/hooks/use-services';
-import { useMovementLog } from '@/hooks/use-stored';
 import { useToday } from '@/hooks/use-today';
 import { useUnits } from '@/hooks/use-units';
 import { announceResult, deleteAndOfferUndo } from '@/screens/shared/feedback';
@@ -34,7 +33,6 @@ interface ResultSheetProps {
 export function ResultSheet({ opened, result }: ResultSheetProps): ReactElement {
   const { store } = useServices();
   const { close } = useOverlay();
-  const log = useMovementLog(opened.movement.id) ?? opened;
   const units = useUnits();
   const today = useToday();
   const { rule } = opened;
@@ -45,6 +43,7 @@ export function ResultSheet({ opened, result }: ResultSheetProps): ReactElement 
   );
 
   const write = (values: ResultValues): void => {
+    const log = store.index.log(opened.movement.id) ?? opened;
     if (!result) return void announceResult(logResult(store, log, values));
     // Against what the form opened with, so a field that shows rounded is not saved rounded unless it was touched.
     const before = readResult(rule, initial, result.date);
