@@ -67,3 +67,12 @@ test('a picker with no match leads to a new movement of that name', async ({ lif
   await lifter.tap('Add movement');
   await expect(lifter.field('Name')).toHaveValue('Snatch');
 });
+
+test('a long note takes a few lines of the history, and opens whole', async ({ lifter }) => {
+  const Notes = 'Belt on, knees in on the third rep. '.repeat(20).trim();
+  await lifter.createMovement('Back Squat');
+  await lifter.log({ Load: '140', Reps: '1', Notes });
+  expect((await lifter.button(/^140 kg/).boundingBox())?.height).toBeLessThan(120);
+  await lifter.tap(/^140 kg/);
+  await expect(lifter.field('Notes')).toHaveValue(Notes);
+});

@@ -14,13 +14,20 @@ interface RowTextProps {
   tone?: Tone;
 }
 
-function RowText({ title, detail, tone, wraps }: RowTextProps & { wraps?: boolean }): ReactElement {
+/** Beside a value the detail is narrow, and a long note would fill the screen. */
+const LINES_BESIDE_VALUE = 3;
+
+function RowText({ title, detail, tone, hasValue }: RowTextProps & { hasValue?: boolean }): ReactElement {
   return (
-    <View style={wraps ? flex.grow : flex.fill}>
+    <View style={hasValue && hasLargeText ? flex.grow : flex.fill}>
       <Text preset="row" tone={tone}>
         {title}
       </Text>
-      {detail ? <Text preset="quiet">{detail}</Text> : null}
+      {detail ? (
+        <Text preset="quiet" numberOfLines={hasValue ? LINES_BESIDE_VALUE : undefined}>
+          {detail}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -45,12 +52,12 @@ export function Row({
   children,
   ...text
 }: RowProps): ReactElement {
+  const hasValue = Boolean(children);
   // In large text a value goes under the title, where it would squeeze the title's words apart.
-  const wraps = hasLargeText && Boolean(children);
-  const style = wraps ? [styles.row, styles.wrapping] : styles.row;
+  const style = hasValue && hasLargeText ? [styles.row, styles.wrapping] : styles.row;
   const content = (
     <>
-      <RowText {...text} wraps={wraps} />
+      <RowText {...text} hasValue={hasValue} />
       {children}
       {icon && <Icon name={icon} tone="quiet" isSmall={icon !== 'forward'} />}
     </>
