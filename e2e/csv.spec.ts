@@ -142,6 +142,8 @@ test('a longer file goes in parts, and a log of over 5 MB comes out in files tha
   await lifter.tap('Done');
 
   await lifter.tap('Export');
+  await expect(lifter.button(/File 1 of 2/)).toBeVisible();
+  await lifter.expectAccessible();
   const files = [await download(lifter, /File 1 of 2/), await download(lifter, /File 2 of 2/)];
   expect(files.map(({ bytes }) => bytes.length <= 5 * 1024 * 1024)).toEqual([true, true]);
   expect(files.flatMap(({ bytes }) => bytes.toString().match(/^20\d\d-/gm))).toHaveLength(25_000);

@@ -168,6 +168,7 @@ const session: Tour = async (lifter, look) => {
   await look('refused set');
   await lifter.fill({ Load: '250' });
   await lifter.tap('Missed');
+  await peek(lifter, look, 'More', 'session menu');
   await peek(lifter, look, 'Finish', 'finish');
   await peek(lifter, look, 'Abandon', 'abandon');
   await lifter.tap('Back');
