@@ -34,7 +34,11 @@ export const calls = {
   },
   pull: {
     path: '/sync/pull',
-    request: z.object({ since: cursor }),
+    request: z.object({
+      since: cursor,
+      /** The size at which the page stops, in place of the usual one. */
+      pageBytes: z.optional(z.int().check(z.gte(1))),
+    }),
     reply: z.object({
       batches: z.array(pulledBatch),
       /** The place after the last batch of this page, or `since` when it has none. */

@@ -5,6 +5,8 @@ export const limits = {
   batchBytes: 200_000,
   /** A page stops before this size, but always holds one batch. It takes 6 s at 400 kbit/s. */
   pageBytes: 300_000,
+  /** The most that a device on a fast link can ask for instead, to save round trips. */
+  largestPageBytes: 1_200_000,
   /** The largest request that a server takes, unless its host says otherwise. */
   requestBytes: 1_000_000,
 } as const;

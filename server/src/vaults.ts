@@ -36,7 +36,8 @@ export class Vaults {
     return { token };
   }
 
-  async pull(token: string, { since }: CallRequest<'pull'>): Promise<CallReply<'pull'>> {
+  async pull(token: string, request: CallRequest<'pull'>): Promise<CallReply<'pull'>> {
+    const { since, pageBytes = protocolLimits.pageBytes } = request;
     const vault = await this.open(token);
     if (since === vault.head) return { batches: [], cursor: since, remaining: 0 };
 
@@ -45,7 +46,7 @@ export class Vaults {
     const range = {
       first: seen + 1,
       last: Math.min(total, seen + batchesPerPage),
-      bytes: protocolLimits.pageBytes,
+      bytes: Math.min(pageBytes, protocolLimits.largestPageBytes),
     };
     const page = seen < total ? await this.storage.readPage(vault.id, range) : [];
     const last = page.at(-1);

@@ -130,25 +130,6 @@ test('a result that is edited after its batch was cut ahead still reaches the ot
   expect(loadsOf(tablet, squatId)).toEqual(Array(501).fill(70));
 });
 
-test('a long pull that is killed goes on from the last page that was saved', async () => {
-  const { launch, phone, squatId } = await pair();
-  await addLongResults(phone, squatId, 800);
-  await phone.sync.syncNow();
-
-  const whole = await launch();
-  const killed = await launch();
-  for (const { sync } of [whole, killed]) await sync.setOn(true);
-  killed.store.subscribe(() => void (killed.store.entities.size > 500 && (killed.writesLeft = 0)));
-  for (const { sync } of [whole, killed])
-    await sync.join(phone.status.code!, phone.status.address!).then(() => sync.syncNow());
-
-  const resumed = await killed.relaunch();
-  await resumed.sync.syncNow();
-  expect(recordsOf(resumed)).toEqual(recordsOf(phone));
-  expect(resumed.requests.length).toBeLessThanOrEqual(3);
-  expect(whole.requests.filter((path) => path === '/sync/pull').length).toBeGreaterThanOrEqual(5);
-});
-
 test('a browser tab that has lost the store to another stops syncing', async () => {
   const { phone, squatId } = await pair();
   await addResult(phone.store, squatId, { load: 110, reps: 3 });

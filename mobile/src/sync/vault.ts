@@ -6,6 +6,7 @@ import { isFailure, SyncError } from './failure';
 import { fetchServerId, post } from './http';
 import { proofOf, sealingKeyOf } from './keys';
 import type { VaultAccess } from './link';
+import { nextPageBytes, splitPage, type PulledPage } from './pages';
 import type { Cipher, CipherKey, Network } from './parts';
 
 export interface Page {
@@ -14,6 +15,11 @@ export interface Page {
   unreadableBatches: number;
   /** How much of the pull is done, from 0 to 1. */
   fraction: number;
+}
+
+interface Download {
+  page: PulledPage;
+  milliseconds: number;
 }
 
 /** Joins the vault, or makes it where the user asked for that. */
@@ -45,23 +51,26 @@ export class Vault {
 
   /** Hands over each page from the cursor to the head. The next one downloads meanwhile. */
   async pull(since: Cursor, take: (page: Page) => Promise<unknown>): Promise<void> {
-    let next: Promise<CallReply<'pull'>> | undefined = this.fetchPage(since);
+    let next: Promise<Download> | undefined = this.download(since);
     for (let done = 0; next;) {
-      const { batches, cursor, remaining }: CallReply<'pull'> = await next;
-      if (batches.length === 0) return;
-      if (batches.some(({ format }) => format > BATCH_FORMAT)) throw new SyncError('newer_format');
-      next = remaining > 0 ? this.fetchPage(cursor) : undefined;
+      const { page, milliseconds }: Download = await next;
+      if (page.batches.length === 0) return;
+      next = page.remaining > 0 ? this.download(page.cursor, nextPageBytes(page, milliseconds)) : undefined;
       // Its failure is thrown when its turn comes.
       next?.catch(() => undefined);
 
-      const opened = await Promise.all(batches.map((batch) => openBatch(this.key, batch)));
-      done += batches.length;
-      await take({
-        records: opened.flatMap((records) => records ?? []),
-        cursor,
-        unreadableBatches: opened.filter((records) => !records).length,
-        fraction: done / (done + remaining),
-      });
+      for (const { batches, cursor, remaining } of splitPage(page)) {
+        if (this.network.signal.aborted) throw new SyncError('stopped');
+        if (batches.some(({ format }) => format > BATCH_FORMAT)) throw new SyncError('newer_format');
+        const opened = await Promise.all(batches.map((batch) => openBatch(this.key, batch)));
+        done += batches.length;
+        await take({
+          records: opened.flatMap((records) => records ?? []),
+          cursor,
+          unreadableBatches: opened.filter((records) => !records).length,
+          fraction: done / (done + remaining),
+        });
+      }
     }
   }
 
@@ -74,7 +83,7 @@ export class Vault {
     for (let since = head, current = batches.next(); !current.done;) {
       const { records, bytes } = current.value;
       const batch = await sealBatch(this.key, bytes, since);
-      let next: typeof current | undefined;
+      let next: IteratorResult<PlainBatch, void> | undefined;
       // On a timer, so that the request leaves first. Not waited for: a phone stops timers in the background.
       const cancelCut = this.network.clock.after(0, () => (next = batches.next()));
       const { cursor } = await this.call('push', { since, batch }).finally(cancelCut);
@@ -88,14 +97,16 @@ export class Vault {
     await this.call('erase', { since });
   }
 
-  private async fetchPage(since: Cursor): Promise<CallReply<'pull'>> {
-    const page = await this.call('pull', { since });
+  private async download(since: Cursor, pageBytes?: number): Promise<Download> {
+    const { clock } = this.network;
+    const start = clock.now();
+    const page = await this.call('pull', { since, pageBytes });
     const [first] = page.batches;
     const followsOn = first
       ? first.previous === since && page.cursor !== since && page.cursor !== null
       : page.cursor === since && page.remaining === 0;
     if (!followsOn) throw new SyncError('bad_reply');
-    return page;
+    return { page, milliseconds: clock.now() - start };
   }
 
   private async call<Name extends CallName>(

@@ -37,6 +37,20 @@ export function logContract(api: () => ApiClient) {
     expect(JSON.stringify(pulled.pages[0]).length).toBeLessThan(limits.pageBytes);
   });
 
+  test.each([
+    [1, 1],
+    [600_000, 2],
+    [Number.MAX_SAFE_INTEGER, 4],
+  ])('a page of %i bytes, or of the most there is, holds %i full batches', async (pageBytes, count) => {
+    const token = await api().create();
+    await api().pushAll(
+      token,
+      Array.from({ length: 5 }, () => newBatch(limits.batchBytes)),
+    );
+    const { batches, remaining } = await api().call('pull', { since: null, pageBytes }, token);
+    expect([batches.length, remaining]).toEqual([count, 5 - count]);
+  });
+
   test('a push that is not at the head is refused, so one sent twice is stored once', async () => {
     const token = await api().create();
     const batches = [newBatch(), newBatch()];
