@@ -78,7 +78,7 @@ test('a month of training on two devices', async ({ lifter: phone, otherDevice }
   await test.step('20 March: a planned session, on the phone', async () => {
     await wakeOn('20');
     await phone.openMovement('Back Squat');
-    await expectShown(phone, '138.3 kg'); // 305 lb is 138.346 kg
+    await expectShown(phone, '138.3 kg', '6.7 kg to go'); // 305 lb is 138.346 kg
     await expect(phone.control('progressbar', 'Progress')).toHaveAttribute('aria-valuenow', '95'); // of 145
     await phone.tap('Plan Session');
     await phone.tap('Start free trial');

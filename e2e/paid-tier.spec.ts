@@ -17,8 +17,8 @@ test('without the paid tier Plan Session opens the Paywall, and buying leads on 
 }) => {
   await addSquat(lifter);
   await lifter.tap('Plan Session');
-  await expect(lifter.control('radio', 'Annual 7 days free, then US$19.99 a year')).toBeChecked();
-  await expect(lifter.control('radio', 'Monthly US$2.99 a month')).toBeVisible();
+  await expect(lifter.control('radio', 'Annual 7 days free, then €19.99 a year')).toBeChecked();
+  await expect(lifter.control('radio', 'Monthly €2.99 a month')).toBeVisible();
   await expect(lifter.text(/It charges nothing/)).toBeInViewport();
   await lifter.expectAccessible();
   await lifter.tap('Restore purchases');

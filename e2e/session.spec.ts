@@ -150,10 +150,12 @@ test('starting another session asks before it drops the one under way', async ({
   await expect(setBox(lifter, 1)).not.toBeChecked();
 });
 
-test('Back from a session lands on its lift, which leads to the session again', async ({ lifter }) => {
+test('its lift and Home each lead back to a session', async ({ lifter }) => {
   await start(lifter, '5 × 5');
   await setBox(lifter, 1).click();
   await lifter.tap('Back');
+  await lifter.tap('Continue Session');
+  await lifter.openTab('Home');
   await lifter.tap('Continue Session');
   await expect(ticked(lifter)).toHaveCount(1);
 });

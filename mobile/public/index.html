@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      ::selection {
+        background: #ff6a1a;
+        color: #1c0e05;
+      }
     </style>
   </head>
   <body>

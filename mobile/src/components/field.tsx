@@ -1,10 +1,9 @@
 import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
-import { focusInPlace } from '@/platform/focus';
+import { focusInPlace, selectOnFocus } from '@/platform/focus';
 import { colors, fontScaleCap, radius, size, space, type } from '@/theme/tokens';
 import { ErrorText } from './error-text';
 import { Input, type InputProps } from './input';
-import { selectOnFocus } from './select-on-focus';
 import { Column, flex, Line } from './stack';
 import { Text } from './text';
 

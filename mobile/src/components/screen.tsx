@@ -6,9 +6,6 @@ import { colors, space } from '@/theme/tokens';
 import { Footer, ScrollBody } from './body';
 import { Header } from './header';
 import { IconButton } from './icon-button';
-import { pressWithSpaceKey } from './space-key';
-
-pressWithSpaceKey();
 
 /** A screen that was opened by a link or a reload has none behind it. */
 export function goBack(fallback: Href = '/'): void {

@@ -55,6 +55,7 @@ test.each([
   [squat, { load: 315, loadUnit: 'lb' }, set(300, 1, 'lb'), imperial, '15 lb to go'],
   [squat, { load: 101.25, loadUnit: 'kg' }, set(100, 1), metric, '1.25 kg to go'],
   [squat, { load: 225, loadUnit: 'lb' }, set(100, 1), metric, '2.1 kg to go'],
+  [squat, { load: 145, loadUnit: 'kg' }, set(305, 1, 'lb'), metric, '6.7 kg to go'],
   [scoredBy('time'), { timeSeconds: 420 }, { timeSeconds: 428 }, metric, '0:08 to go'],
   [
     scoredBy('distance'),

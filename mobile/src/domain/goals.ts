@@ -62,8 +62,10 @@ export function byUrgency(a: GoalProgress, b: GoalProgress): number {
 export function formatGap(rule: ScoringRule, target: Score, record: Score, units: Units): string {
   if (rule.mainField === 'rounds') return `Best ${rule.describe(record)}`;
   const gap = Math.abs(rule.measure(target) - rule.measure(record));
-  const oneTargetUnit = rule.measure({ ...target, [rule.mainField]: 1 });
-  return `${formatReading(rule.reading({ ...target, [rule.mainField]: gap / oneTargetUnit }, units))} to go`;
+  // Worded in the unit of whichever load is converted for show, so that it is no more exact than they are.
+  const like = record.loadUnit !== undefined && record.loadUnit !== units.load ? record : target;
+  const oneUnit = rule.measure({ ...like, [rule.mainField]: 1 });
+  return `${formatReading(rule.reading({ ...like, [rule.mainField]: gap / oneUnit }, units))} to go`;
 }
 
 export function formatDue(dueDate: Day, today: Day): string {

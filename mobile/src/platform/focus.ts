@@ -1,5 +1,10 @@
-import type { TextInput } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 
 export function focusInPlace(input: TextInput): void {
   input.focus();
 }
+
+/** Makes typing replace what a field holds. */
+export const selectOnFocus: Pick<TextInputProps, 'selectTextOnFocus' | 'onFocus'> = {
+  selectTextOnFocus: true,
+};

@@ -32,5 +32,5 @@ export function BestSets({ log: { rule, bests } }: { log: MovementLog }): ReactE
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: space.inline },
-  cell: { minWidth: '30%' },
+  cell: { minWidth: '30%', paddingRight: space.tight },
 });

@@ -22,7 +22,7 @@ export function Overview({ log }: { log: MovementLog }): ReactElement {
           <Text>{movement.description}</Text>
         </Panel>
       )}
-      <Line>
+      <Line isSpread>
         {hasWorkingWeights(movement) && <PlanSessionButton movementId={movement.id} />}
         {hasRecords(movement) && (
           <Button

@@ -13,6 +13,7 @@ import { categories, type Category } from '@/domain/entities';
 import { categoryNames } from '@/domain/movement-draft';
 import { tidyName } from '@/domain/names';
 import { useStored } from '@/hooks/use-stored';
+import { SessionNotice } from '@/screens/session/session-notice';
 import { MovementRow } from '@/screens/shared/movement-row';
 import { openMovement } from '@/screens/shared/open-movement';
 import { SyncNotice } from '@/screens/sync/sync-notice';
@@ -47,6 +48,7 @@ export function HomeScreen(): ReactElement {
 
   const browsing = (
     <Column>
+      <SessionNotice />
       <Favorites />
       <Recent />
       <Segmented
