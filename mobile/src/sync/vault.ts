@@ -74,27 +74,39 @@ export class Vault {
     }
   }
 
-  /** Sends each batch in turn, and hands it back with the head that it made. The next one is cut meanwhile. */
+  /**
+   * Sends each batch in turn, and hands it back with the head that it made. While one is out, the one before is
+   * handed back and the next is cut. A kill between the two is no worse than a lost reply.
+   */
   async push(
     head: Cursor,
     batches: Iterator<PlainBatch, void>,
     take: (records: Entity[], cursor: string) => Promise<unknown>,
   ): Promise<void> {
-    for (let since = head, current = batches.next(); !current.done;) {
-      const { records, bytes } = current.value;
-      const batch = await sealBatch(this.key, bytes, since);
-      let next: IteratorResult<PlainBatch, void> | undefined;
-      // On a timer, so that the request leaves first. Not waited for: a phone stops timers in the background.
-      const cancelCut = this.network.clock.after(0, () => (next = batches.next()));
-      const { cursor } = await this.call('push', { since, batch }).finally(cancelCut);
-      await take(records, cursor);
+    let takeLast: (() => Promise<unknown>) | undefined;
+    for (let since = head, next = batches.next(); !next.done;) {
+      const { records, bytes } = next.value;
+      const reply = this.call('push', { since, batch: await sealBatch(this.key, bytes, since) });
+      await this.letLeave(reply);
+      await takeLast?.();
+      next = batches.next();
+      const { cursor } = await reply;
+      takeLast = () => take(records, cursor);
       since = cursor;
-      current = next ?? batches.next();
     }
+    await takeLast?.();
   }
 
   async erase(since: Cursor): Promise<void> {
     await this.call('erase', { since });
+  }
+
+  /** Gives a request a turn of the event loop. Its end counts too, since a phone stops timers in the background. */
+  private letLeave(request: Promise<unknown>): Promise<unknown> {
+    return new Promise((resume) => {
+      this.network.clock.after(0, () => resume(undefined));
+      request.then(resume, resume);
+    });
   }
 
   private async download(since: Cursor, pageBytes?: number): Promise<Download> {
