@@ -5,7 +5,6 @@ import type { VirtualListProps } from './virtual-list-props';
 const tuning = {
   tabIndex: 0,
   windowSize: 3,
-  initialNumToRender: 6,
   maxToRenderPerBatch: 8,
   // Without it, a change in the header draws every row again.
   strictMode: true,
@@ -13,5 +12,6 @@ const tuning = {
 
 /** In a browser, FlashList mounts every row once another screen covers it. */
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
-  return <FlatList {...tuning} {...props} />;
+  // A header may fill the screen, so the rows under it wait until the list knows how much of them shows.
+  return <FlatList {...tuning} initialNumToRender={props.ListHeaderComponent ? 1 : 6} {...props} />;
 }
