@@ -25,6 +25,7 @@ const fieldTable = {
     'set setorder setindex setnumber setno reihenfolgefestlegen satz ordredelaserie ordendelasseries serie',
   ],
   sets: ['Number of sets', 'sets'],
+  made: ['Made or missed', 'made completed done success successful'],
   maxAttempt: ['Max attempt', 'maxattempt ismaxattempt achievedmaxattempt'],
   notes: ['Notes', 'notes note exercisenotes comment comments notizen notas'],
   category: ['Category', 'category'],

@@ -33,6 +33,7 @@ const setMark = /^(#?\d.*|(.?|warm.?up|wu|work(ing)?|top|back.?off|drop|amrap|fa
 /** A spreadsheet saves true and false in its own language. */
 const yes = /^(true|yes|y|x|1|wahr|vrai|verdadero|vero|verdadeiro|waar)$/i;
 const no = /^(false|no|n|0|falsch|faux|falso|onwaar)$/i;
+const missed = /^(miss(ed)?|fail(ed)?|no lift|skipped)$/i;
 const LONGEST_NAME = 1000;
 const uuid = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
@@ -63,6 +64,8 @@ export class RowReader {
     const { columns } = this.survey;
     const set = cellAt(cells, columns.set);
     if (!setMark.test(set) && !isBlank(set)) return { skipReason: `${quoted(set)} is not a set` };
+    const made = cellAt(cells, columns.made);
+    if (no.test(made) || missed.test(made)) return { skipReason: 'It is marked as not made' };
 
     const date = this.readDay(cellAt(cells, columns.date));
     const name = unescapeFormula(cellAt(cells, columns.movement));
