@@ -22,7 +22,7 @@ async function start(isForPhone: boolean): Promise<void> {
     env: { ...process.env, HOST: host },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  server.on('exit', (code) => process.exit(code ?? 0));
+  server.on('exit', (code) => process.exit(code || process.exitCode));
   const syncUrl = await new Promise<string>((resolve) => {
     createInterface(server.stdout).on('line', (line) => {
       const [, url] = /^Listening on (\S+)/.exec(line) ?? [];
@@ -38,9 +38,13 @@ async function start(isForPhone: boolean): Promise<void> {
     ...(isForPhone ? { REACT_NATIVE_PACKAGER_HOSTNAME: host } : { EXPO_OFFLINE: '1' }),
     ...(!hasDisplay && !isForPhone && { EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' }),
   });
-  app.on('exit', (code) => process.exit(code ?? 0));
+  // The server is waited for: it writes to this process as it stops.
+  app.on('exit', (code) => {
+    process.exitCode = code ?? 0;
+    server.kill();
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.kill());
   process.on('exit', () => [app, server].forEach((child) => child.kill()));
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
 }
 
 void start(process.argv[2] === 'phone');
