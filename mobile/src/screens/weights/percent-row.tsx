@@ -8,7 +8,7 @@ import { formatEntered, formatWeight } from '@/domain/format';
 import { workingLoad } from '@/domain/working-weight';
 import { size, space } from '@/theme/tokens';
 
-interface PercentRowProps {
+export interface PercentRowProps {
   percent: number;
   max: number;
   setup: LiftSetup;

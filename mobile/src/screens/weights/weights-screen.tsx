@@ -12,7 +12,7 @@ import { Text } from '@/components/text';
 import { liftSetup } from '@/domain/equipment';
 import { describeMax, newMaxDraft, readMax } from '@/domain/one-rep-max';
 import { readNumber } from '@/domain/typing';
-import { hasWorkingWeights, percentLimit, TABLE_PERCENTS } from '@/domain/working-weight';
+import { hasWorkingWeights, percentLimit } from '@/domain/working-weight';
 import { useAccess } from '@/hooks/use-access';
 import { useEquipment } from '@/hooks/use-equipment';
 import { useUnits } from '@/hooks/use-units';
@@ -22,6 +22,7 @@ import { movementPath } from '@/screens/shared/open-movement';
 import { WithMovement } from '@/screens/shared/with-movement';
 import type { MovementLog } from '@/store/movement-index';
 import { PercentRow } from './percent-row';
+import { PercentTable } from './percent-table';
 
 function WorkingWeights({ log: { movement, bests } }: { log: MovementLog }): ReactElement {
   const { isPaid } = useAccess();
@@ -69,11 +70,7 @@ function WorkingWeights({ log: { movement, bests } }: { log: MovementLog }): Rea
             </Card>
           )}
           <Section title={`From ${describeMax(source, { value: max.value, unit })}`}>
-            <Card>
-              {TABLE_PERCENTS.map((each) => (
-                <PercentRow key={each} percent={each} max={max.value} setup={setup} showsPlates={isPaid} />
-              ))}
-            </Card>
+            <PercentTable max={max.value} setup={setup} showsPlates={isPaid} />
           </Section>
         </>
       ) : (
