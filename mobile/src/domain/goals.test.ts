@@ -1,6 +1,6 @@
-import { formatDue, formatGap, goalDraft, goalProgress, readGoal } from './goals';
+import { formatDue, formatGap, goalProgress } from './goals';
 import { findBests } from './records';
-import { ruleOf, scoringRules } from './scoring';
+import { ruleOf } from './scoring';
 import { imperial, metric, result, scoredBy, set, squat } from './testing/results';
 
 const progress = (movement, results, goal) =>
@@ -37,17 +37,6 @@ test('a rounds goal holds both numbers', () => {
   const reached = (reps) =>
     progress(scoredBy('rounds_reps'), [result({ rounds: 14, reps })], goal).achievedAt !== undefined;
   expect([7, 8].map(reached)).toEqual([false, true]);
-});
-
-test.each([
-  ['load_reps', { targetValue: 315, unit: 'lb' }],
-  ['time', { targetValue: 420, unit: 's', dueDate: '2025-06-01' }],
-  ['distance', { targetValue: 13.1, unit: 'mi' }],
-  ['rounds_reps', { targetValue: 14, targetReps: 8, unit: 'rounds' }],
-  ['calories', { targetValue: 100, unit: 'cal' }],
-])('a %s goal reads back from its own form', (scoring, goal) => {
-  const rule = scoringRules[scoring];
-  expect(readGoal(rule, goalDraft(rule, metric, goal))).toEqual({ ok: true, value: goal });
 });
 
 test.each([

@@ -1,21 +1,13 @@
 /** Goals are measured against achieved records only. Whether one is reached is derived, so it can open again. */
-import { addWeeks } from 'date-fns/addWeeks';
-import { dayOf, formatDay, isDay, noonOf, type Day } from './day';
+import { formatDay, type Day } from './day';
 import type { Goal, Result, Score } from './entities';
 import { formatReading } from './format';
 import { countsAsRecord, type Bests, type RecordRules } from './records';
-import { readScore, scoreDraft, type ScoreDraft } from './score-draft';
-import { beats, ruleOf, type ScoreField, type ScoringRule } from './scoring';
+import { beats, ruleOf, type ScoringRule } from './scoring';
 import type { Content } from './stamped';
-import type { ParsedForm } from './typing';
 import { distanceUnits, loadUnits, type Units } from './units';
 
 export type GoalValues = Omit<Content<Goal>, 'movementId'>;
-
-export interface GoalDraft {
-  target: ScoreDraft;
-  dueDate?: string;
-}
 
 export interface GoalProgress {
   goal: Goal;
@@ -70,43 +62,4 @@ export function formatGap(rule: ScoringRule, target: Score, record: Score, units
 
 export function formatDue(dueDate: Day, today: Day): string {
   return `${dueDate < today ? 'Overdue since' : 'Due'} ${formatDay(dueDate, today)}`;
-}
-
-/** The length of a usual training block. */
-export function suggestedDueDate(today: Day): Day {
-  return dayOf(addWeeks(noonOf(today), 12));
-}
-
-export function goalDraft(rule: ScoringRule, units: Units, goal?: Goal): GoalDraft {
-  return { target: scoreDraft(units, goal && targetOf(rule, goal)), dueDate: goal?.dueDate };
-}
-
-/** A goal is a load, not a set; and a distance, not a pace. */
-export function fieldsOutsideGoal(rule: ScoringRule): ScoreField[] {
-  return [
-    ...(rule.mainField === 'load' ? (['reps'] as const) : []),
-    ...(rule.time === 'optional' ? (['timeSeconds'] as const) : []),
-  ];
-}
-
-const fixedUnits: Partial<Record<ScoreField, string>> = {
-  timeSeconds: 's',
-  rounds: 'rounds',
-  calories: 'cal',
-};
-
-export function readGoal(
-  rule: ScoringRule,
-  { target, dueDate }: GoalDraft,
-): ParsedForm<GoalValues, ScoreField | 'dueDate'> {
-  const score = readScore(rule, target, fieldsOutsideGoal(rule));
-  const dateErrors = dueDate === undefined || isDay(dueDate) ? undefined : { dueDate: 'Choose a real date' };
-  if (!score.ok || dateErrors)
-    return { ok: false, errors: { ...(!score.ok && score.errors), ...dateErrors } };
-  const { loadUnit, distanceUnit, reps } = score.value;
-  const unit = loadUnit ?? distanceUnit ?? fixedUnits[rule.mainField] ?? '';
-  return {
-    ok: true,
-    value: { targetValue: score.value[rule.mainField] ?? 0, targetReps: reps, unit, dueDate },
-  };
 }
