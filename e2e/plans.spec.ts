@@ -20,7 +20,9 @@ test('a plan with a fault says what it is, and does not start', async ({ lifter 
     await lifter.tap('Start');
     await expect(lifter.text(message).last()).toBeInViewport();
   };
+  await expect(toast(lifter)).toHaveText('The paid tier is active');
   await expectRefusal('Add a row, or choose a template');
+  expect(await toast(lifter).count()).toBe(0);
   await lifter.tap('Add row');
   for (const Percent of ['0', '121']) {
     await lifter.fill({ Percent });

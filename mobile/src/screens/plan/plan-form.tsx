@@ -8,7 +8,7 @@ import { LoadUnitPicker } from '@/components/load-unit-picker';
 import { showOverlay } from '@/components/overlay';
 import { goBack, Screen } from '@/components/screen';
 import { flex, Line } from '@/components/stack';
-import { notify } from '@/components/toast';
+import { hideToast, notify } from '@/components/toast';
 import { useLeaveGuard } from '@/components/use-leave-guard';
 import { liftSetup } from '@/domain/equipment';
 import { newMaxDraft } from '@/domain/one-rep-max';
@@ -53,8 +53,13 @@ export function PlanForm({
 
   const review = reviewPlan(draft, setup);
   const change = (changes: Partial<PlanDraft>): void => setDraft((current) => ({ ...current, ...changes }));
+  const showFault = (): void => {
+    // It would cover the message.
+    hideToast();
+    setHasTried(true);
+  };
   const whenReady = (task: (ready: ReadyPlan) => void) => () =>
-    review.ready ? task(review.ready) : setHasTried(true);
+    review.ready ? task(review.ready) : showFault();
 
   const save = ({ values }: ReadyPlan): void =>
     leave(() => {
