@@ -78,7 +78,7 @@ test('with sync off the app makes no network call beyond loading itself', async 
   await expect(lifter.button('New Movement')).toBeVisible();
   const origin = new URL(lifter.page.url()).origin;
   const ownFile = new RegExp(
-    `^(document|script|font|image|other) ${origin}/($|_expo/static/js/web/(?!engine)|assets/|favicon)`,
+    `^(document|script|font|image|other) ${origin}/($|_expo/static/js/web/main|assets/|favicon)`,
   );
 
   await logSquat(lifter);

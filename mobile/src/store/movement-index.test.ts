@@ -104,7 +104,9 @@ test('the last result is the one with the latest date, then the latest entered, 
   await addResult(store, squat, { load: 105, reps: 5 });
   await addResult(store, squat, { load: 90, reps: 5, date: '2024-01-01' });
   await addResult(store, bench, { load: 60, reps: 5, date: '2024-06-01' });
-  expect(store.index.recent(10).map(({ movement }) => movement.id)).toEqual([squat, bench]);
+  const recent = store.index.recent(10).map(({ movement }) => movement.id);
+  expect(recent).toEqual([squat, bench]);
+  expect(recent.map((id) => store.index.log(id).results.at(-1).load)).toEqual([105, 60]);
 });
 
 test('deleting or lowering the PR hands it to the next best, and only a better result announces one', async () => {
