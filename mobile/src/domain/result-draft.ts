@@ -41,6 +41,11 @@ export function withMaxAttempt(draft: ResultDraft, isMaxAttempt: boolean): Resul
   return { ...draft, isMaxAttempt, score: { ...draft.score, numbers } };
 }
 
+/** Ends a max attempt, whose one rep could otherwise be changed while its switch is hidden. */
+export function withBodyweight(draft: ResultDraft, isBodyweight: boolean): ResultDraft {
+  return { ...draft, isBodyweight, isMaxAttempt: false };
+}
+
 export function readResult(
   rule: ScoringRule,
   draft: ResultDraft,

@@ -2,6 +2,7 @@
  * The store's folder over IndexedDB: a file is its chunks, in the order they were added.
  * The tab that opened it last owns it, and every write checks that in its own transaction.
  */
+import { concatBytes } from '@noble/hashes/utils.js';
 import { openDB, type DBSchema, type IDBPObjectStore } from 'idb';
 import { newId } from './ids';
 import type * as Phone from './store-files';
@@ -54,13 +55,7 @@ export const openStoreFiles: typeof Phone.openStoreFiles = async (onTakenOver) =
     read: async (name) => {
       const chunks = await database.getAllFromIndex('chunks', 'name', name);
       // Not through a Blob, whose bytes go to the browser's own process and back.
-      const file = new Uint8Array(chunks.reduce((size, { bytes }) => size + bytes.length, 0));
-      let end = 0;
-      for (const { bytes } of chunks) {
-        file.set(bytes, end);
-        end += bytes.length;
-      }
-      return file;
+      return concatBytes(...chunks.map(({ bytes }) => bytes));
     },
     append: (name, text) => write((chunks) => chunks.add({ name, bytes: new TextEncoder().encode(text) })),
     move: (from, to) =>

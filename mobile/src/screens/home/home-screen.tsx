@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
@@ -15,7 +14,7 @@ import { tidyName } from '@/domain/names';
 import { useStored } from '@/hooks/use-stored';
 import { SessionNotice } from '@/screens/session/session-notice';
 import { MovementRow } from '@/screens/shared/movement-row';
-import { openMovement } from '@/screens/shared/open-movement';
+import { openMovement, openNewMovement } from '@/screens/shared/open-movement';
 import { SyncNotice } from '@/screens/sync/sync-notice';
 import { searchGroups } from '@/store/movement-groups';
 import { space } from '@/theme/tokens';
@@ -30,7 +29,7 @@ export function HomeScreen(): ReactElement {
 
   const createMovement = (): void => {
     setQuery('');
-    router.navigate({ pathname: '/movement/new', params: { category, ...(name && { name }) } });
+    openNewMovement(query, category);
   };
 
   const nothingToShow = (title: string, action: string, detail?: string): ReactElement => (

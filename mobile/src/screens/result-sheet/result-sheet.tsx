@@ -11,7 +11,13 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { formatDay } from '@/domain/day';
 import type { Result } from '@/domain/entities';
-import { draftOfResult, newResultDraft, readResult, withMaxAttempt } from '@/domain/result-draft';
+import {
+  draftOfResult,
+  newResultDraft,
+  readResult,
+  withBodyweight,
+  withMaxAttempt,
+} from '@/domain/result-draft';
 import { dateError, type ResultValues } from '@/domain/result-rules';
 import { useDraft } from '@/hooks/use-draft';
 import { useServices } from '@/hooks/use-services';
@@ -83,7 +89,7 @@ export function ResultSheet({ opened, result }: ResultSheetProps): ReactElement 
             preset="chip"
             label="Bodyweight"
             isOn={draft.isBodyweight}
-            onPress={() => change({ isBodyweight: !draft.isBodyweight, isMaxAttempt: false })}
+            onPress={() => change(withBodyweight(draft, !draft.isBodyweight))}
           />
         ) : undefined}
       </ScoreFields>

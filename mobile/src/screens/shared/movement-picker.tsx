@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { CardList } from '@/components/card-list';
@@ -10,6 +9,7 @@ import type { Movement } from '@/domain/entities';
 import { useStored } from '@/hooks/use-stored';
 import { searchGroups } from '@/store/movement-groups';
 import { MovementRow } from './movement-row';
+import { openNewMovement } from './open-movement';
 
 interface MovementPickerProps {
   accepts: (movement: Movement) => boolean;
@@ -20,8 +20,6 @@ export function MovementPicker({ accepts, onPick }: MovementPickerProps): ReactE
   const { close } = useOverlay();
   const [query, setQuery] = useState('');
   const groups = useStored(({ index }) => index.groups());
-  const addMovement = (): void =>
-    router.navigate({ pathname: '/movement/new', params: { name: query.trim() } });
   return (
     <Sheet hasList title="Choose a movement">
       <CardList
@@ -33,7 +31,7 @@ export function MovementPicker({ accepts, onPick }: MovementPickerProps): ReactE
         )}
         empty={
           <EmptyState title="No movement found">
-            <Button label="Add movement" onPress={() => close(addMovement)} />
+            <Button label="Add movement" onPress={() => close(() => openNewMovement(query))} />
           </EmptyState>
         }
       />
